@@ -1,0 +1,30 @@
+const PACKAGES_TO_TRANSFORM = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@gorhom',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const createProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/test'],
+  testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: {
+    // The React Native build of axios has no working HTTP adapter under Jest.
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    '^@/assets/(.*)$': '<rootDir>/assets/$1',
+    '^@/(.*)$': '<rootDir>/$1',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`],
+});
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+};
