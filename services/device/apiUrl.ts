@@ -1,0 +1,18 @@
+/** Validates the value of `EXPO_PUBLIC_API_URL` and returns it without a trailing slash. */
+export function parseApiUrl(
+  value: string | undefined,
+  { isRelease }: { isRelease: boolean },
+): string {
+  if (!value) {
+    throw new Error('EXPO_PUBLIC_API_URL is not set. Copy .env.example to .env and set it.');
+  }
+  if (!/^https?:\/\/[^\s/?#]+[^\s?#]*$/.test(value)) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an http or https URL with no query, received "${value}"`,
+    );
+  }
+  if (isRelease && !value.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must use https in a release build, received "${value}"`);
+  }
+  return value.replace(/\/+$/, '');
+}

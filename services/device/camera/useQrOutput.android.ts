@@ -1,0 +1,17 @@
+import type { CameraOutput } from 'react-native-vision-camera';
+import {
+  useBarcodeScannerOutput,
+  type TargetBarcodeFormat,
+} from 'react-native-vision-camera-barcode-scanner';
+
+/** A new array would reconfigure the camera on each render. */
+const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+
+export function useQrOutput(onCodesRead: (codes: string[]) => void): CameraOutput {
+  return useBarcodeScannerOutput({
+    barcodeFormats: BARCODE_FORMATS,
+    onBarcodeScanned: (barcodes) => onCodesRead(barcodes.flatMap((code) => code.rawValue ?? [])),
+    // The error concerns one frame, and decoding continues with the next.
+    onError: (error) => console.warn('ML Kit failed to decode a frame', error),
+  });
+}
