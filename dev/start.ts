@@ -66,27 +66,33 @@ function startProcesses(serverEnvironment: NodeJS.ProcessEnv): ConcurrentlyResul
   );
 }
 
-async function prepareApi(): Promise<void> {
-  await waitUntilResponding(`${URLS.api}/ready`, AbortSignal.timeout(API_START_TIMEOUT_MS));
-  await loadDemoData(createPlatformClient(URLS.api, PLATFORM_API_KEY));
+/** Saving a server file restarts the API, also during the load, so a lost connection is retried. */
+async function prepareApi(remainingRetryCount = 2): Promise<void> {
+  try {
+    await waitUntilResponding(`${URLS.api}/ready`, API_START_TIMEOUT_MS);
+    await loadDemoData(createPlatformClient(URLS.api, PLATFORM_API_KEY));
+  } catch (error) {
+    const isConnectionError = error instanceof TypeError && error.message === 'fetch failed';
+    if (!isConnectionError || remainingRetryCount === 0) throw error;
+    await prepareApi(remainingRetryCount - 1);
+  }
 }
 
 /** Metro bundles on the first request, so make that request before the developer opens the page. */
 async function preparePreview(): Promise<void> {
-  const signal = AbortSignal.timeout(METRO_START_TIMEOUT_MS);
-  await waitUntilResponding(URLS.preview, signal);
-  const html = await (await fetch(URLS.preview, { signal })).text();
+  await waitUntilResponding(URLS.preview, METRO_START_TIMEOUT_MS);
+  const html = await (await fetch(URLS.preview)).text();
   const bundlePath = html.match(/<script src="([^"]+)"/)?.[1];
   if (!bundlePath) throw new Error(`The page at ${URLS.preview} has no script element`);
   // A bundling error is not fatal: Metro prints it, and bundles again when the file is saved.
-  await (await fetch(new URL(bundlePath, URLS.preview), { signal })).arrayBuffer();
+  await (await fetch(new URL(bundlePath, URLS.preview))).arrayBuffer();
 }
 
 async function announceWhenReady(): Promise<void> {
   await Promise.all([
     prepareApi(),
     preparePreview(),
-    waitUntilResponding(`${URLS.metro}/status`, AbortSignal.timeout(METRO_START_TIMEOUT_MS)),
+    waitUntilResponding(`${URLS.metro}/status`, METRO_START_TIMEOUT_MS),
   ]);
   console.log(`
 Gatepost is ready. Ctrl-C stops everything.

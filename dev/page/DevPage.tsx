@@ -60,8 +60,8 @@ export function DevPage(props: PageData): ReactElement {
         <section>
           <h2>3. Show a pass to the camera</h2>
           <p>
-            Choose <b>{eventName}</b> and <b>{zoneName}</b>, then click a pass or scan it with a
-            phone.
+            Choose <b>{eventName}</b> and <b>{zoneName}</b>, then click a pass. For a phone, hover
+            over one.
           </p>
           <div className="passes">
             {featuredPasses.map((pass) => (

@@ -42,9 +42,11 @@ export function isPortInUse(port: number): Promise<boolean> {
 }
 
 /** Waits until `url` accepts connections, then requires a successful response from it. */
-export async function waitUntilResponding(url: string, signal: AbortSignal): Promise<void> {
+export async function waitUntilResponding(url: string, timeoutMs: number): Promise<void> {
+  const signal = AbortSignal.timeout(timeoutMs);
   while (!(await isPortInUse(Number(new URL(url).port)))) {
-    await sleep(POLL_INTERVAL_MS, undefined, { signal });
+    if (signal.aborted) throw new Error(`${url} accepted no connection within ${timeoutMs} ms`);
+    await sleep(POLL_INTERVAL_MS);
   }
   const response = await fetch(url, { signal });
   await response.arrayBuffer();

@@ -23,10 +23,10 @@ export async function startApiProcess(
   };
 
   try {
-    await waitUntilResponding(`${apiUrl}/ready`, AbortSignal.timeout(START_TIMEOUT_MS));
+    await waitUntilResponding(`${apiUrl}/ready`, START_TIMEOUT_MS);
   } catch (error) {
     await stopProcess();
-    throw new Error(`The server at ${apiUrl} did not become ready`, { cause: error });
+    throw error;
   }
   return stopProcess;
 }

@@ -194,6 +194,12 @@ footer {
   background: #ffffff;
 }
 
+/* The app refuses a frame with several codes, so leave a phone only one to read. */
+.passes:has(.pass:hover) .pass:not(:hover) svg {
+  filter: blur(3px);
+  opacity: 0.3;
+}
+
 .pass-text {
   display: grid;
   justify-items: start;
