@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import express, { type Request, type Response } from 'express';
+import express, { type Request, type RequestHandler, type Response } from 'express';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import { createValidationError, type FieldError, type ProblemCode } from './problem.js';
@@ -14,7 +14,7 @@ export interface Authenticator<Principal> {
 
 export const noAuthentication: Authenticator<null> = { authenticate: () => null };
 
-type RequestSchemas = Partial<Record<'params' | 'query' | 'body', z.ZodObject>>;
+type RequestSchemas = z.ZodRawShape & Partial<Record<'params' | 'query' | 'body', z.ZodObject>>;
 
 export interface Operation {
   method: 'get' | 'post' | 'put' | 'delete';
@@ -38,9 +38,9 @@ interface RouteDefinition<Principal, Schemas extends RequestSchemas, Result> ext
   request: Schemas;
   response: z.ZodType<Result>;
   handle: (
-    input: z.output<z.ZodObject<Required<Schemas>>> & { principal: Principal; request: Request },
+    input: z.output<z.ZodObject<Schemas>> & { principal: Principal; request: Request },
     dependencies: Dependencies,
-  ) => NoInfer<Result | Promise<Result>>;
+  ) => NoInfer<Result> | Promise<NoInfer<Result>>;
 }
 
 export interface Route {
@@ -52,10 +52,10 @@ export interface Route {
 export function defineRoute<Principal, Schemas extends RequestSchemas, Result>(
   definition: RouteDefinition<Principal, Schemas, Result>,
 ): Route {
-  const inputSchema = z.object(definition.request);
-  const readJsonBody = promisify(
-    express.json({ limit: definition.bodyLimitBytes ?? DEFAULT_BODY_LIMIT_BYTES }),
-  );
+  const inputSchema = z.object(definition.request) as z.ZodObject<Schemas>;
+  const limit = definition.bodyLimitBytes ?? DEFAULT_BODY_LIMIT_BYTES;
+  const jsonParser: RequestHandler = express.json({ limit });
+  const readJsonBody = promisify<Request, Response>(jsonParser);
 
   return {
     operation: definition,
@@ -68,9 +68,9 @@ export function defineRoute<Principal, Schemas extends RequestSchemas, Result>(
       if (!input.success) throw createValidationError(input.error.issues.map(toFieldError));
 
       const result = await definition.handle({ ...input.data, principal, request }, dependencies);
+      const contentType = definition.responseContentType;
       if (result === undefined) response.status(204).end();
-      else if (definition.responseContentType)
-        response.type(definition.responseContentType).send(result);
+      else if (contentType) response.type(contentType).send(result);
       else response.json(result);
     },
   };

@@ -1,0 +1,75 @@
+import { eq } from 'drizzle-orm';
+import ipaddr from 'ipaddr.js';
+import type { RateLimiterAbstract } from 'rate-limiter-flexible';
+import { hashSha256 } from '../../crypto.js';
+import { runInTransaction } from '../../db/database.js';
+import { users } from '../../db/schema.js';
+import type { Dependencies } from '../../dependencies.js';
+import { ApiError } from '../../http/problem.js';
+import { consumePoint, type RateLimiters } from '../../rate-limiters.js';
+import type { LoginRequest, LoginResponse } from './auth.schemas.js';
+import { startChallenge } from './code.service.js';
+import { isDeviceTrusted } from './device-trust.js';
+import { verifyPassword } from './password.js';
+import { startSession } from './session.service.js';
+
+interface FailureCounter {
+  limiter: RateLimiterAbstract;
+  key: string;
+}
+
+export async function logIn(
+  dependencies: Dependencies,
+  login: LoginRequest,
+  clientAddress: string | undefined,
+): Promise<LoginResponse> {
+  const { database, rateLimiters } = dependencies;
+  const [user] = await database.select().from(users).where(eq(users.email, login.email));
+  const isTrusted = await isDeviceTrusted(database, login);
+
+  // An attempt counts as a failure until it succeeds, so parallel guesses cannot pass a limit.
+  const counters = selectFailureCounters(rateLimiters, login, isTrusted, clientAddress);
+  for (const { limiter, key } of counters) await consumePoint(limiter, key);
+  const isPasswordCorrect = await verifyPassword(user?.passwordHash, login.password);
+  if (!user?.active || !isPasswordCorrect) throw createInvalidCredentialsError();
+  for (const { limiter, key } of counters) await limiter.reward(key);
+
+  const verifiedUser = { userId: user.id, credentialsVersion: user.credentialsVersion };
+  if (!isTrusted) {
+    await startChallenge(dependencies, { ...verifiedUser, email: user.email }, login.deviceId);
+    return { status: 'code_required' };
+  }
+
+  const signedIn = await runInTransaction(database, (transaction) =>
+    startSession(transaction, dependencies, verifiedUser),
+  );
+  if (!signedIn) throw createInvalidCredentialsError();
+  return { status: 'authenticated', ...signedIn };
+}
+
+/** A trusted device has a counter of its own, so a stranger's failures cannot lock it out. */
+function selectFailureCounters(
+  rateLimiters: RateLimiters,
+  { email, deviceId }: LoginRequest,
+  isTrusted: boolean,
+  clientAddress = '',
+): FailureCounter[] {
+  const accountKey = hashSha256(email);
+  if (isTrusted) {
+    return [{ limiter: rateLimiters.trustedDeviceLoginFailures, key: `${accountKey}:${deviceId}` }];
+  }
+  return [
+    { limiter: rateLimiters.addressLoginFailures, key: getNetworkKey(clientAddress) },
+    { limiter: rateLimiters.accountLoginFailures, key: accountKey },
+  ];
+}
+
+/** One IPv6 subscriber controls a whole /64, so that prefix counts as one address. */
+function getNetworkKey(clientAddress: string): string {
+  if (!ipaddr.isValid(clientAddress)) return hashSha256(clientAddress);
+  return ipaddr.process(clientAddress).toByteArray().slice(0, 8).join('.');
+}
+
+function createInvalidCredentialsError(): ApiError {
+  return new ApiError('INVALID_CREDENTIALS', 'Email or password is incorrect');
+}

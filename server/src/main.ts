@@ -1,0 +1,22 @@
+import { ConfigError, loadConfig } from './config.js';
+import { createLogger } from './logger.js';
+import { startServer } from './server.js';
+
+try {
+  const config = loadConfig(process.env);
+  const logger = createLogger(config.logLevel);
+  const server = await startServer(config, logger);
+  logger.info({ port: server.port }, 'Listening');
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    // Ctrl-C under npm delivers the signal twice; stop() is idempotent.
+    process.on(signal, () => {
+      logger.info({ signal }, 'Shutting down');
+      void server.stop().then(() => process.exit(0));
+    });
+  }
+} catch (error) {
+  if (!(error instanceof ConfigError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

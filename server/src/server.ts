@@ -1,0 +1,74 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { Logger } from 'pino';
+import { createApp } from './app.js';
+import { scheduleCleanup } from './cleanup.js';
+import { type Config, ConfigError } from './config.js';
+import { createDatabase, GUARD_POOL_LIMITS, PLATFORM_POOL_LIMITS } from './db/database.js';
+import type { Dependencies } from './dependencies.js';
+import { createMailer } from './features/auth/mailer.js';
+import { createRealtime } from './features/realtime/realtime.js';
+import { createRateLimiters } from './rate-limiters.js';
+
+/** Above the 60 s idle timeout of common load balancers, so that they close first. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CONNECTION_SWEEP_MS = 50;
+
+export interface RunningServer {
+  port: number;
+  dependencies: Dependencies;
+  /** Lets the requests in flight finish, then releases every connection. Idempotent. */
+  stop: () => Promise<void>;
+}
+
+export async function startServer(config: Config, logger: Logger): Promise<RunningServer> {
+  const database = createDatabase(config.databaseUrl, GUARD_POOL_LIMITS, logger);
+  const dependencies: Dependencies = {
+    config,
+    logger,
+    database,
+    platformDatabase: createDatabase(config.databaseUrl, PLATFORM_POOL_LIMITS, logger),
+    mailer: createMailer(config),
+    rateLimiters: createRateLimiters(config, database),
+    realtime: createRealtime(config, database, logger),
+  };
+
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(dependencies),
+  );
+  dependencies.realtime.attach(httpServer);
+  const port = await listen(httpServer, config);
+  const cleanupTimer = scheduleCleanup(dependencies);
+
+  async function shutDown(): Promise<void> {
+    clearInterval(cleanupTimer);
+    // close() drops only the connections that are idle at that moment.
+    const sweepTimer = setInterval(() => {
+      httpServer.closeIdleConnections();
+    }, IDLE_CONNECTION_SWEEP_MS);
+    const deadlineTimer = setTimeout(() => {
+      httpServer.closeAllConnections();
+    }, SHUTDOWN_TIMEOUT_MS);
+
+    // Socket.IO also closes the HTTP server that it is attached to, and waits for it.
+    await dependencies.realtime.close();
+    clearInterval(sweepTimer);
+    clearTimeout(deadlineTimer);
+    await Promise.all([database.$client.end(), dependencies.platformDatabase.$client.end()]);
+  }
+
+  let shutdown: Promise<void> | undefined;
+  return { port, dependencies, stop: () => (shutdown ??= shutDown()) };
+}
+
+async function listen(httpServer: Server, { host, port }: Config): Promise<number> {
+  try {
+    await once(httpServer.listen(port, host), 'listening');
+  } catch (cause) {
+    throw new ConfigError(`Cannot listen on PORT ${port}: ${String(cause)}`, { cause });
+  }
+  const address = httpServer.address();
+  return typeof address === 'object' && address ? address.port : port;
+}
