@@ -1,0 +1,12 @@
+import { QueryClient } from '@tanstack/react-query';
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Offline, a request fails and the screen says so, instead of waiting without a message.
+      queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
+      // The variables of a mutation can hold a password, so they are released at once.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

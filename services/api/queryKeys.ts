@@ -1,0 +1,8 @@
+export const queryKeys = {
+  health: ['health'],
+  events: ['events'],
+  zones: ['zones'],
+  shiftTotals: ['shiftTotals'],
+  serverChecks: ['serverChecks'],
+  localChecks: ['localChecks'],
+} as const;
