@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/buttons/Button';
+import { Banner } from '@/components/feedback/Banner';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Text } from '@/components/primitives/Text';
+import { spacing } from '@/constants/layout';
+import { useColorTheme } from '@/context/theme';
+import { useTranslator } from '@/context/translator';
+import { useZoneSelection } from '@/hooks/location/useZoneSelection';
+import { useAppSelector } from '@/store/hooks';
+import { selectShift } from '@/store/selectors';
+import type { ActiveShift } from '@/types/session';
+
+import { PickerList } from './PickerList';
+import { ZoneCard } from './ZoneCard';
+
+export function ZonePicker({ event }: { event: ActiveShift['event'] }): ReactElement {
+  const { t } = useTranslator();
+  const { zonesQuery, currentZoneId, openingZoneId, message, selectZone } = useZoneSelection(event);
+  const hasShift = useAppSelector((state) => selectShift(state) !== null);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('zones.title')} subtitle={event.name} />
+      {/* Outside the list, so that it shows however far down the chosen zone is. */}
+      {message && (
+        <View style={styles.message}>
+          <Banner kind="notice" message={message} />
+        </View>
+      )}
+      <PickerList
+        query={zonesQuery}
+        renderItem={(zone) => (
+          <ZoneCard
+            key={zone.id}
+            zone={zone}
+            isCurrent={zone.id === currentZoneId}
+            isOpening={zone.id === openingZoneId}
+            isDisabled={openingZoneId !== null}
+            onPress={() => selectZone(zone)}
+          />
+        )}
+        footer={hasShift && <ChangeEventFooter />}
+        skeleton={<Skeleton shape="row" itemCount={4} />}
+        emptyIcon="map-marker-off-outline"
+        emptyTitle={t('zones.empty')}
+        errorTitle={t('zones.loadFailed')}
+      />
+    </Screen>
+  );
+}
+
+function ChangeEventFooter(): ReactElement {
+  const { colors } = useColorTheme();
+  const { t } = useTranslator();
+  return (
+    <View style={styles.footer}>
+      <Text variant="caption" color={colors.textMuted} isCentered>
+        {t('zones.endsShift')}
+      </Text>
+      <Button
+        label={t('zones.changeEvent')}
+        variant="secondary"
+        icon="calendar-blank-outline"
+        onPress={() => router.dismissTo('/events')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, marginTop: 'auto', paddingTop: spacing.md },
+});

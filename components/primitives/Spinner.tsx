@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useColorTheme } from '@/context/theme';
+import { useTranslator } from '@/context/translator';
+
+export function Spinner({ color }: { color?: string }): ReactElement {
+  const { colors } = useColorTheme();
+  const { t } = useTranslator();
+  return <ActivityIndicator aria-label={t('common.loading')} color={color ?? colors.accentText} />;
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/primitives/Icon';
+import { Spinner } from '@/components/primitives/Spinner';
+import { resultColors } from '@/constants/palette';
+import { useTranslator } from '@/context/translator';
+import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
+
+import { ResultButton } from './ResultButton';
+import { ResultField } from './ResultField';
+import { ResultText } from './ResultText';
+
+const color = resultColors.unverified.text;
+const retryColors = resultColors.unverifiedButton;
+
+interface UnverifiedResultProps {
+  isRetrying: boolean;
+  onRetry(): void;
+  onClose(): void;
+}
+
+export function UnverifiedResult(props: UnverifiedResultProps): ReactElement {
+  const { isRetrying, onRetry, onClose } = props;
+  const { t } = useTranslator();
+  const { isCompact } = useLayoutSize();
+  const title = t('result.cannotVerify');
+  useAndroidBack(onClose);
+  useAnnouncement(isRetrying ? t('result.retrying') : title);
+
+  return (
+    <ResultField
+      kind="unverified"
+      buttons={
+        <>
+          <ResultButton
+            label={t(isRetrying ? 'result.retrying' : 'result.retry')}
+            colorPair={retryColors}
+            isBusy={isRetrying}
+            onPress={onRetry}
+          >
+            {isRetrying ? (
+              <Spinner color={retryColors.text} />
+            ) : (
+              <Icon name="refresh" color={retryColors.text} size={30} />
+            )}
+          </ResultButton>
+          <ResultButton
+            isOutlined
+            label={t('result.backToScanner')}
+            colorPair={resultColors.unverified}
+            onPress={onClose}
+          />
+        </>
+      }
+    >
+      <View style={styles.icon}>
+        <Icon name="wifi-off" color={color} size={isCompact ? 56 : 120} />
+      </View>
+      <ResultText role="heading" variant={isCompact ? 'resultName' : 'resultTitle'} color={color}>
+        {title}
+      </ResultText>
+      <ResultText color={color}>{t('result.noVerdict')}</ResultText>
+    </ResultField>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { alignItems: 'center' },
+});

@@ -1,0 +1,70 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CameraPreview } from '@/components/camera/CameraPreview';
+import { ResultOverlay } from '@/components/result/ResultOverlay';
+import { spacing } from '@/constants/layout';
+import { darkColors } from '@/constants/palette';
+import { ColorThemeProvider } from '@/context/theme';
+import { useTranslator } from '@/context/translator';
+import { useTotalsPolling } from '@/hooks/checks/useTotalsPolling';
+import { useCameraControls } from '@/hooks/scanner/useCameraControls';
+import { useKeepAwake } from '@/hooks/scanner/useKeepAwake';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useBottomPadding } from '@/hooks/ui/useContentStyle';
+import { usePreferences } from '@/hooks/usePreferences';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsResultOpen } from '@/store/selectors';
+import type { ActiveShift } from '@/types/session';
+
+import { HardwareScannerInput } from './HardwareScannerInput';
+import { ScanArea } from './ScanArea';
+import { ScannerActions } from './ScannerActions';
+import { ScannerHeader } from './ScannerHeader';
+
+/** The Result is an overlay here, so the camera keeps running and the next scan is immediate. */
+export function Scanner({ shift }: { shift: ActiveShift }): ReactElement {
+  const { t } = useTranslator();
+  const camera = useCameraControls();
+  const isFocused = useIsFocused();
+  const [{ isHardwareScannerEnabled }] = usePreferences();
+  const isReady = useAppSelector((state) => state.scan.step.phase === 'ready');
+  const isResultOpen = useAppSelector(selectIsResultOpen);
+  const paddingTop = useSafeAreaInsets().top + spacing.md;
+  const paddingBottom = useBottomPadding();
+  useKeepAwake();
+  useTotalsPolling(shift);
+  // The totals are spoken after the Result closes, so that they do not interrupt the verdict.
+  useAnnouncement(isReady && isFocused ? t('scanner.totals', shift.totals) : null);
+
+  return (
+    <ColorThemeProvider preference="dark">
+      <View style={styles.screen}>
+        {isFocused && <StatusBar style="light" />}
+        {camera.viewProps && (
+          <CameraPreview viewProps={camera.viewProps} onZoomChange={camera.setZoom} />
+        )}
+        <View
+          aria-hidden={isResultOpen}
+          // No other screen may open during a verification, or it would cover the verdict.
+          style={[styles.controls, { paddingTop, paddingBottom }, !isReady && styles.inert]}
+        >
+          <ScannerHeader shift={shift} />
+          <ScanArea camera={camera} />
+          <ScannerActions event={shift.event} />
+        </View>
+        {isResultOpen && <ResultOverlay timezone={shift.event.timezone} />}
+        {isHardwareScannerEnabled && isFocused && <HardwareScannerInput />}
+      </View>
+    </ColorThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: darkColors.background },
+  controls: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
+  inert: { pointerEvents: 'box-only' },
+});
