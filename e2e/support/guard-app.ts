@@ -4,6 +4,9 @@ import type { MailCatcher } from '../../dev/stack/mail-catcher';
 import { createCameraMessage, type CameraScene } from '../../dev/stand-ins/camera/protocol';
 import { ZONE_A, type Guard } from './test-data';
 
+/** The clock runs on while `pauseAt` is sent, and refuses a time in the past. */
+const FREEZE_LEAD_MS = 3000;
+
 /** What a guard does and sees in the app, in English. */
 export class GuardApp {
   constructor(
@@ -40,6 +43,20 @@ export class GuardApp {
   /** Starts the app, or kills it and starts it again. Stored data is kept. */
   async launch(): Promise<void> {
     await this.page.goto('/');
+  }
+
+  /** Ends the app's code at once, with no chance to finish a request. */
+  async kill(): Promise<void> {
+    await this.page.goto('about:blank');
+  }
+
+  /**
+   * Stops the app's timers, so that an ALLOW stays open until `page.clock` advances. Requires
+   * `page.clock.install` before `launch`.
+   */
+  async freezeTime(): Promise<void> {
+    const nowMs = await this.page.evaluate(() => Date.now());
+    await this.page.clock.pauseAt(nowMs + FREEZE_LEAD_MS);
   }
 
   async submitCredentials({ email, password }: Pick<Guard, 'email' | 'password'>): Promise<void> {
@@ -89,6 +106,10 @@ export class GuardApp {
     );
   }
 
+  async waitUntilCameraReady(): Promise<void> {
+    await expect(this.getText('Point at the pass QR code')).toBeVisible();
+  }
+
   /** Holds a pass in view until `removePass`. */
   presentPass({ token }: { token: string }): Promise<void> {
     return this.setCameraScene({ codes: [token] });
@@ -116,7 +137,8 @@ export class GuardApp {
   async signOut(): Promise<void> {
     await this.getButton('Settings').click();
     await this.getButton('Sign out').click();
-    await this.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await expect(this.getHeading('Sign out?')).toBeVisible();
+    await this.getButton('Sign out').last().click();
     await expect(this.getButton('Sign in')).toBeVisible();
   }
 }
