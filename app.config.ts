@@ -20,11 +20,6 @@ const CAMERA_USAGE_DESCRIPTIONS = {
   fr: 'Gatepost utilise l’appareil photo pour scanner le code QR d’un pass. Aucune photo ni vidéo n’est prise.',
 };
 
-// Expo CLI sets NODE_ENV before it reads this file, so a release build stops before it bundles.
-if (process.env.NODE_ENV === 'production') {
-  parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: true });
-}
-
 const config: ExpoConfig = {
   name: 'Gatepost',
   slug: 'gatepost',
@@ -95,4 +90,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** A function, because Expo CLI loads this module once, before it sets NODE_ENV and reads `.env`. */
+export default function getConfig(): ExpoConfig {
+  if (process.env.NODE_ENV === 'production') {
+    // Stops a release build before it compiles an app that cannot start.
+    parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: true });
+  }
+  return config;
+}
