@@ -31,6 +31,9 @@ export const PLATFORM_POOL_LIMITS: PoolLimits = {
 /** Lets PostgreSQL cancel first; the client-side timeout is for a network that drops packets. */
 const CLIENT_TIMEOUT_MARGIN_MS = 200;
 
+/** A new connection must plan its statements again, which a scan after a lull would wait for. */
+const IDLE_CONNECTION_TIMEOUT_MS = 3 * 60 * 1000;
+
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function createDatabase(url: string, limits: PoolLimits, logger: Logger): Database {
@@ -42,6 +45,7 @@ export function createDatabase(url: string, limits: PoolLimits, logger: Logger):
     statement_timeout: limits.statementTimeoutMs,
     query_timeout: limits.statementTimeoutMs + CLIENT_TIMEOUT_MARGIN_MS,
     idle_in_transaction_session_timeout: 10_000,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     keepAlive: true,
   });
 

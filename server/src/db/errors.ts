@@ -7,8 +7,6 @@ import pg from 'pg';
  */
 const UNAVAILABLE_SQLSTATE = /^(08|28|3D|40|53|57|25006|25P03)/;
 
-const UNIQUE_VIOLATION_SQLSTATE = '23505';
-
 /** pg raises these client-side failures without a code. */
 const UNAVAILABLE_MESSAGE =
   /^Connection terminated|^timeout exceeded|^Query read timeout|is not queryable$/;
@@ -23,8 +21,16 @@ export function isDatabaseUnavailable(error: unknown): boolean {
 }
 
 export function isUniqueViolation(error: unknown): boolean {
+  return getSqlState(error) === '23505';
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return getSqlState(error) === '23503';
+}
+
+function getSqlState(error: unknown): string | undefined {
   const cause = unwrapQueryError(error);
-  return cause instanceof pg.DatabaseError && cause.code === UNIQUE_VIOLATION_SQLSTATE;
+  return cause instanceof pg.DatabaseError ? cause.code : undefined;
 }
 
 function unwrapQueryError(error: unknown): unknown {

@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { ApiError, createValidationError } from '../../http/problem.js';
 import { consumePoint } from '../../rate-limiters.js';
 import { createSessionEndedError, type Session } from '../auth/session-token.js';
-import { createOutOfScopeError } from '../events/scope.js';
+import { createOutOfScopeError, rethrowErasureAsOutOfScope } from '../events/scope.js';
 import { signPhotoUrl } from '../photos/photo-url.js';
 import type { VerdictResponse, VerifyRequest } from './checks.schemas.js';
 import { evaluateVerdict } from './verdict.js';
@@ -33,9 +33,10 @@ export async function verifyPass(
   const decision = { ...outcome, checkedAt: now, previousAllowAt };
   const scannedAt = clampTime(new Date(request.scannedAt), context.scope.shiftStartedAt, now);
 
-  const check =
-    (await insertCheck(pool, scan, { inputMethod, scannedAt }, decision)) ??
-    (await findStoredCheck(pool, scan));
+  const inserted = await insertCheck(pool, scan, { inputMethod, scannedAt }, decision).catch(
+    rethrowErasureAsOutOfScope,
+  );
+  const check = inserted ?? (await findStoredCheck(pool, scan));
   if (!check) throw new ApiError('CHECK_CONFLICT', 'checkId belongs to another check');
 
   realtime.publishCheck(userId, { checkId }, check.totals);

@@ -2,7 +2,7 @@ import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { type Database, type Executor, runInTransaction } from '../../db/database.js';
 import { guardZones, shifts, users } from '../../db/schema.js';
 import type { Session } from '../auth/session-token.js';
-import { createOutOfScopeError } from '../events/scope.js';
+import { createOutOfScopeError, rethrowErasureAsOutOfScope } from '../events/scope.js';
 import type { OpenShiftRequest, Shift } from './shifts.schemas.js';
 
 const shiftColumns = {
@@ -50,7 +50,8 @@ export function openShift(
       .insert(shifts)
       .values({ id, userId, sessionId: session.id, eventId, zoneId, startedAt: new Date() })
       .onConflictDoNothing()
-      .returning(shiftColumns);
+      .returning(shiftColumns)
+      .catch(rethrowErasureAsOutOfScope);
     // The id belongs to another guard's shift or to another zone.
     if (!opened) throw createOutOfScopeError();
     return opened;
