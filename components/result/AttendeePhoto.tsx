@@ -41,7 +41,7 @@ export function AttendeePhoto({ photoUrl }: { photoUrl: string | null }): ReactE
         <View style={[styles.frame, placeholder && styles.hidden]}>
           <Image
             accessible
-            alt={t('result.photo')}
+            accessibilityLabel={t('result.photo')}
             source={{ uri: photoUrl }}
             cachePolicy="none"
             priority="high"

@@ -8,6 +8,7 @@ import { useTranslator } from '@/context/translator';
 import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
+import { useTapDelay } from '@/hooks/ui/useTapDelay';
 import {
   formatDenyReason,
   formatValidFromDate,
@@ -29,6 +30,7 @@ export function DenyResult({ response, timezone, onClose }: VerdictResultProps):
   const { t } = translator;
   const { isCompact } = useLayoutSize();
   const validFromDate = formatValidFromDate(response, timezone, translator);
+  const isTappable = useTapDelay(true);
   useAndroidBack(null);
   useAnnouncement(formatVerdictAnnouncement(response, timezone, translator));
 
@@ -36,7 +38,9 @@ export function DenyResult({ response, timezone, onClose }: VerdictResultProps):
     <ResultField
       kind="deny"
       buttons={
-        <ResultButton label={t('result.nextScan')} colorPair={cardColors} onPress={onClose} />
+        <View style={!isTappable && styles.inert}>
+          <ResultButton label={t('result.nextScan')} colorPair={cardColors} onPress={onClose} />
+        </View>
       }
     >
       <View style={[styles.verdict, isCompact && styles.compactVerdict]}>
@@ -75,5 +79,6 @@ const styles = StyleSheet.create({
   },
   compactCard: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
   attendee: { flexShrink: 1, gap: spacing.xs, overflow: 'hidden' },
+  inert: { pointerEvents: 'box-only' },
   spaciousAttendee: { paddingTop: spacing.md },
 });

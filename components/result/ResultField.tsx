@@ -38,8 +38,8 @@ export function ResultField({ kind, buttons, children }: ResultFieldProps): Reac
       ]}
     >
       <StatusBar style={kind === 'allow' ? 'dark' : 'light'} />
-      <View style={[styles.content, { gap }]}>{children}</View>
       {hintLabel && <ResultNotice icon="barcode-scan" title={hintLabel} />}
+      <View style={[styles.content, { gap }]}>{children}</View>
       {buttons}
     </View>
   );

@@ -15,6 +15,7 @@ import { useCameraControls } from '@/hooks/scanner/useCameraControls';
 import { useKeepAwake } from '@/hooks/scanner/useKeepAwake';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBottomPadding } from '@/hooks/ui/useContentStyle';
+import { useTapDelay } from '@/hooks/ui/useTapDelay';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsResultOpen } from '@/store/selectors';
@@ -33,6 +34,8 @@ export function Scanner({ shift }: { shift: ActiveShift }): ReactElement {
   const [{ isHardwareScannerEnabled }] = usePreferences();
   const isReady = useAppSelector((state) => state.scan.step.phase === 'ready');
   const isResultOpen = useAppSelector(selectIsResultOpen);
+  // No other screen may open during a verification, or it would cover the verdict.
+  const isTappable = useTapDelay(isReady);
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   const paddingBottom = useBottomPadding();
   useKeepAwake();
@@ -49,8 +52,7 @@ export function Scanner({ shift }: { shift: ActiveShift }): ReactElement {
         )}
         <View
           aria-hidden={isResultOpen}
-          // No other screen may open during a verification, or it would cover the verdict.
-          style={[styles.controls, { paddingTop, paddingBottom }, !isReady && styles.inert]}
+          style={[styles.controls, { paddingTop, paddingBottom }, !isTappable && styles.inert]}
         >
           <ScannerHeader shift={shift} />
           <ScanArea camera={camera} />

@@ -19,7 +19,6 @@ export function Brand(): ReactElement {
     <View style={[styles.brand, !isCompact && styles.spaciousBrand]}>
       <Image
         aria-hidden
-        alt=""
         source={require('@/assets/images/mark.svg')}
         cachePolicy="none"
         style={[styles.mark, { width: markSize, height: markSize }]}

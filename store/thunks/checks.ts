@@ -11,7 +11,11 @@ import type { AppThunk } from '../types';
 import { abandonShift } from './shift';
 
 /** Sending the same check again cannot change these answers. */
-const FINAL_REJECTION_STATUSES = [400, 403, 409];
+const FINAL_REJECTION_CODES: ProblemCode[] = [
+  'VALIDATION_FAILED',
+  'OUT_OF_SCOPE',
+  'CHECK_CONFLICT',
+];
 
 export type SendOutcome =
   { kind: 'answered'; response: VerdictResponse } | { kind: 'unanswered' } | { kind: 'rejected' };

@@ -1,0 +1,44 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { radius, spacing } from '@/constants/layout';
+import { useBottomPadding } from '@/hooks/ui/useContentStyle';
+
+import { Banner } from './Banner';
+
+const TOAST_DURATION_MS = 5000;
+
+interface ToastProps {
+  message: string;
+  onTimeout(): void;
+}
+
+/** An error over the bottom of any screen. Touches pass through it. */
+export function Toast({ message, onTimeout }: ToastProps): ReactElement {
+  const bottom = useBottomPadding();
+
+  useEffect(() => {
+    const timer = setTimeout(onTimeout, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message, onTimeout]);
+
+  return (
+    <Portal>
+      <View style={[styles.toast, { bottom }]}>
+        <Banner kind="error" message={message} />
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    borderRadius: radius.card,
+    boxShadow: '0 4px 16px rgba(0,0,0,0.25)',
+    pointerEvents: 'none',
+  },
+});
