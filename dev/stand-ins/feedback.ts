@@ -5,10 +5,15 @@ import type { Haptics, Sound, Tone } from '@/types/device';
 const PULSE_DURATION_MS = 80;
 const PULSE_GAP_MS = 170;
 
-const TONE_ASSETS: Record<Tone, number> = {
-  allow: require('@/assets/sounds/allow.wav'),
-  deny: require('@/assets/sounds/deny.wav'),
-  error: require('@/assets/sounds/error.wav'),
+function createPlayer(assetId: number): HTMLAudioElement {
+  return new Audio(Asset.fromModule(assetId).uri);
+}
+
+/** Loaded at start, because the error tone plays when the network is down. */
+const players: Record<Tone, HTMLAudioElement> = {
+  allow: createPlayer(require('@/assets/sounds/allow.wav')),
+  deny: createPlayer(require('@/assets/sounds/deny.wav')),
+  error: createPlayer(require('@/assets/sounds/error.wav')),
 };
 
 /** Browsers refuse sound and vibration until the user has interacted with the page. */
@@ -24,15 +29,10 @@ export const browserHaptics: Haptics = {
   },
 };
 
-/** One player a tone, as on a phone, so that a long shift does not accumulate players. */
-const players = new Map<Tone, HTMLAudioElement>();
-
 export const browserSound: Sound = {
   async playTone(tone) {
     if (!isFeedbackAllowed()) return;
-    const player = players.get(tone) ?? new Audio(Asset.fromModule(TONE_ASSETS[tone]).uri);
-    players.set(tone, player);
-    player.currentTime = 0;
-    await player.play();
+    players[tone].currentTime = 0;
+    await players[tone].play();
   },
 };
