@@ -17,6 +17,8 @@ import type { AppStore, Services } from './types';
 export interface AppRuntime {
   store: AppStore;
   services: Services;
+  /** Keeps a late response from writing over the records of the runtime that replaces this one. */
+  stopPersisting(): void;
 }
 
 /** Creates the services and the store, and restores what the last run saved. */
@@ -56,7 +58,7 @@ export async function createAppRuntime(device: Device, apiUrl: string): Promise<
     devTools: false,
   });
 
-  persistState(store, records);
+  const stopPersisting = persistState(store, records);
   await store.dispatch(restoreSession());
-  return { store, services };
+  return { store, services, stopPersisting };
 }

@@ -1,14 +1,16 @@
+import type { Unsubscribe } from '@reduxjs/toolkit';
+
 import type { StateRecords } from '@/services/storage/stateRecords';
 
 import type { RootState } from './rootReducer';
 import { selectUser } from './selectors';
 import type { AppStore } from './types';
 
-/** Saves each change before the `dispatch` call that made it returns. */
-export function persistState(store: AppStore, records: StateRecords): void {
+/** Saves each change before the `dispatch` call that made it returns, until unsubscribed. */
+export function persistState(store: AppStore, records: StateRecords): Unsubscribe {
   let savedState = store.getState();
 
-  store.subscribe(() => {
+  return store.subscribe(() => {
     const state = store.getState();
     const previousState = savedState;
     savedState = state;

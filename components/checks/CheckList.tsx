@@ -75,6 +75,7 @@ function EmptyList({ checkRows, filter }: EmptyListProps): ReactElement {
           label={t('common.tryAgain')}
           variant="secondary"
           icon="refresh"
+          isLoading={checkRows.isReloading}
           onPress={checkRows.reload}
         />
       </StatusMessage>

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { PaperProvider } from 'react-native-paper';
+import { Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -54,7 +54,7 @@ function RuntimeProviders({ device, apiUrl, children }: AppProvidersProps): Reac
         <QueryClientProvider client={runtime.services.queryClient}>
           <PreferenceProviders>
             <KeyboardProvider>
-              <PaperProvider>{children}</PaperProvider>
+              <Portal.Host>{children}</Portal.Host>
             </KeyboardProvider>
           </PreferenceProviders>
         </QueryClientProvider>

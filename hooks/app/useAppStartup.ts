@@ -24,7 +24,9 @@ export function useAppStartup(device: Device, apiUrl: string): AppRuntime | null
   }, [device, apiUrl, throwToErrorBoundary]);
 
   useEffect(() => {
-    if (runtime) hideSplashScreen();
+    if (!runtime) return;
+    hideSplashScreen();
+    return runtime.stopPersisting;
   }, [runtime]);
 
   return runtime;

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { useServices } from '@/context/services';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { hasLastFetchFailed } from '@/services/api/queryClient';
 import { queryKeys } from '@/services/api/queryKeys';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/selectors';
@@ -15,10 +16,12 @@ import { getDayEndMs } from '@/utils/eventTime';
 import { useEventDay } from './useEventDay';
 
 const PAGE_SIZE = 100;
+const RETRY_INTERVAL_MS = 5000;
 
 export interface CheckRows {
   rows: CheckRow[];
   isLoading: boolean;
+  isReloading: boolean;
   isLoadingMore: boolean;
   /** The server did not answer, so the rows are the ones saved on the phone. */
   isLocalOnly: boolean;
@@ -45,6 +48,7 @@ export function useCheckRows(shift: ActiveShift, filter: CheckFilter): CheckRows
     },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    refetchInterval: ({ state }) => hasLastFetchFailed(state) && RETRY_INTERVAL_MS,
     // Each visit starts from the first page instead of refetching every page of the last visit.
     gcTime: 0,
   });
@@ -57,7 +61,7 @@ export function useCheckRows(shift: ActiveShift, filter: CheckFilter): CheckRows
   });
 
   const { data: serverData, hasNextPage, isFetching } = serverQuery;
-  const isLocalOnly = !isOnline || serverQuery.errorUpdatedAt > serverQuery.dataUpdatedAt;
+  const isLocalOnly = !isOnline || hasLastFetchFailed(serverQuery);
 
   const rows = useMemo(() => {
     const pendingChecks = queuedChecks.filter(
@@ -86,7 +90,8 @@ export function useCheckRows(shift: ActiveShift, filter: CheckFilter): CheckRows
 
   return {
     rows,
-    isLoading: !localChecks || (!serverData && isFetching),
+    isLoading: !localChecks || !serverQuery.isFetched,
+    isReloading: isFetching,
     isLoadingMore: serverQuery.isFetchingNextPage,
     isLocalOnly,
     loadMore() {

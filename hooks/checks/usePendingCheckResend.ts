@@ -40,6 +40,7 @@ export function usePendingCheckResend(): void {
   }, [isSocketConnected, resend]);
 
   useEffect(() => {
+    if (!hasPendingChecks) delayMsRef.current = MIN_RESEND_DELAY_MS;
     if (!hasPendingChecks || isPending) return;
     const timer = setTimeout(() => resend(), delayMsRef.current);
     return () => clearTimeout(timer);

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryState } from '@tanstack/react-query';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -9,4 +9,11 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+/** Unlike `isError`, this stays true while a query without data tries again. */
+export function hasLastFetchFailed(
+  query: Pick<QueryState, 'dataUpdatedAt' | 'errorUpdatedAt'>,
+): boolean {
+  return query.errorUpdatedAt > query.dataUpdatedAt;
 }

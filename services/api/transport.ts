@@ -58,9 +58,8 @@ export function createTransport(options: TransportOptions): SendRequest {
     if (!isProblem(data)) {
       throw new NoAnswerError(`${config.url} returned status ${status} without an API body`);
     }
-    if (status === 401 && sessionToken && sessionToken === options.getSessionToken()) {
-      options.onUnauthenticated();
-    }
+    const isCurrentSession = sessionToken === options.getSessionToken();
+    if (data.code === 'UNAUTHENTICATED' && isCurrentSession) options.onUnauthenticated();
     throw new ProblemError(data, Number(headers['retry-after']) || null);
   };
 }

@@ -2,13 +2,14 @@ import { v4 as createUuid } from 'uuid';
 import { array, object, string } from 'yup';
 
 import type { SecureStorage } from '@/types/device';
+import { decodeSessionToken, type SessionToken } from '@/utils/sessionToken';
 
 import { decodeRecord, encodeRecord } from './recordFormat';
 
 export interface Credentials {
   /** Creates the id on first use. */
   getDeviceId(): Promise<string>;
-  getSessionToken(): Promise<string | null>;
+  getSessionToken(): Promise<SessionToken | null>;
   saveSessionToken(token: string): Promise<void>;
   removeSessionToken(): Promise<void>;
   getTrustToken(email: string): Promise<string | undefined>;
@@ -23,11 +24,11 @@ interface TrustEntry {
 const textSchema = string().strict().required();
 const trustEntriesSchema = array(object({ email: textSchema, token: textSchema })).required();
 
-export function createCredentials(storage: SecureStorage): Credentials {
-  async function loadText(key: 'deviceId' | 'sessionToken'): Promise<string | null> {
-    return decodeRecord(await storage.getItem(key), (data) => textSchema.validateSync(data));
-  }
+function parseText(data: unknown): string {
+  return textSchema.validateSync(data);
+}
 
+export function createCredentials(storage: SecureStorage): Credentials {
   async function loadTrustEntries(): Promise<TrustEntry[]> {
     const text = await storage.getItem('trustTokens');
     return decodeRecord(text, (data) => trustEntriesSchema.validateSync(data)) ?? [];
@@ -35,13 +36,17 @@ export function createCredentials(storage: SecureStorage): Credentials {
 
   return {
     async getDeviceId() {
-      const storedDeviceId = await loadText('deviceId');
+      const storedDeviceId = decodeRecord(await storage.getItem('deviceId'), parseText);
       if (storedDeviceId) return storedDeviceId;
       const deviceId = createUuid();
       await storage.setItem('deviceId', encodeRecord(deviceId));
       return deviceId;
     },
-    getSessionToken: () => loadText('sessionToken'),
+    async getSessionToken() {
+      return decodeRecord(await storage.getItem('sessionToken'), (data) =>
+        decodeSessionToken(parseText(data)),
+      );
+    },
     saveSessionToken: (token) => storage.setItem('sessionToken', encodeRecord(token)),
     removeSessionToken: () => storage.removeItem('sessionToken'),
     async getTrustToken(email) {

@@ -1,6 +1,6 @@
-import { isApiError, ProblemError } from '@/services/api/errors';
+import { getProblemCode, isApiError } from '@/services/api/errors';
 import { queryKeys } from '@/services/api/queryKeys';
-import type { VerdictResponse } from '@/types/api';
+import type { ProblemCode, VerdictResponse } from '@/types/api';
 import type { LocalCheck } from '@/types/checks';
 import { createConfirmedCheck } from '@/utils/checks';
 
@@ -77,14 +77,13 @@ function recordVerdict(userId: string, check: LocalCheck, response: VerdictRespo
 
 function recordFailure(check: LocalCheck, error: Error): AppThunk<SendOutcome> {
   return (dispatch) => {
-    if (!(
-      error instanceof ProblemError && FINAL_REJECTION_STATUSES.includes(error.problem.status)
-    )) {
+    const code = getProblemCode(error);
+    if (!code || !FINAL_REJECTION_CODES.includes(code)) {
       dispatch(checkUnanswered(check.id));
       return { kind: 'unanswered' };
     }
     dispatch(checkRejected(check.id));
-    if (error.problem.code === 'OUT_OF_SCOPE') dispatch(abandonShift(check.shiftId));
+    if (code === 'OUT_OF_SCOPE') dispatch(abandonShift(check.shiftId));
     return { kind: 'rejected' };
   };
 }

@@ -1,7 +1,7 @@
 import { isApiError } from '@/services/api/errors';
 import { logFailure } from '@/services/logging';
 import type { User } from '@/types/api';
-import { decodeSessionToken } from '@/utils/sessionToken';
+import { decodeSessionToken, type SessionToken } from '@/utils/sessionToken';
 
 import { getServerNowMs, selectUser } from '../selectors';
 import { queueLoaded } from '../slices/checks';
@@ -17,8 +17,9 @@ export function startSession(token: string, user: User): AppThunk<Promise<void>>
     records.user.save(null);
     records.shift.save(null);
     await credentials.saveSessionToken(token);
-    dispatch(serverTimeReceived(decodeSessionToken(token).issuedAtMs));
-    dispatch(activateSession(token, user));
+    const sessionToken = decodeSessionToken(token);
+    dispatch(serverTimeReceived(sessionToken.issuedAtMs));
+    dispatch(activateSession(sessionToken, user));
   };
 }
 
@@ -27,16 +28,14 @@ export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { credentials, records, history }) => {
     history.prune(getServerNowMs(getState()));
 
-    const token = await credentials.getSessionToken();
+    const sessionToken = await credentials.getSessionToken();
     const user = records.user.load();
-    if (!token || !user) return;
+    if (!sessionToken || !user) return;
 
     const shift = records.shift.load();
-    dispatch(activateSession(token, user));
+    dispatch(activateSession(sessionToken, user));
     if (shift) dispatch(shiftStarted(shift));
-    if (decodeSessionToken(token).expiresAtMs <= getServerNowMs(getState())) {
-      dispatch(expireSession());
-    }
+    if (sessionToken.expiresAtMs <= getServerNowMs(getState())) dispatch(expireSession());
   };
 }
 
@@ -64,11 +63,11 @@ export function signOut(): AppThunk<Promise<void>> {
   };
 }
 
-function activateSession(token: string, user: User): AppThunk {
+function activateSession({ token, expiresAtMs }: SessionToken, user: User): AppThunk {
   return (dispatch, _getState, { records }) => {
     const queue = records.getCheckQueue(user.id).load();
     if (queue) dispatch(queueLoaded(queue));
-    dispatch(sessionStarted({ token, user, expiresAtMs: decodeSessionToken(token).expiresAtMs }));
+    dispatch(sessionStarted({ token, user, expiresAtMs }));
   };
 }
 

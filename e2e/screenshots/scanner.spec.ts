@@ -1,0 +1,99 @@
+import { expect, test } from './fixtures';
+
+test.beforeEach(({ driver, event, guard, sample }) =>
+  driver.startShift(guard, event.name, sample.zones[0].name),
+);
+
+test('scanning', async ({ app, driver, event, network, page }) => {
+  const pass = await event.addPass();
+  await driver.capture('scanner-ready', driver.getText('scanner.ready'));
+
+  await app.setCameraScene({ codes: [pass.token, 'ANOTHER-PASS'] });
+  await driver.capture('scanner-multiple-codes', driver.getText('scanner.multipleCodes'));
+
+  network.hold('/verify');
+  await app.presentPass(pass);
+  await driver.capture('scanner-verifying', driver.getText('scanner.verifying'));
+  network.restore();
+
+  await driver.press('result.nextScan');
+  await driver.capture('scanner-duplicate-read', driver.getText('scanner.duplicateRead'));
+  await app.removePass();
+
+  await driver.press('scanner.torch');
+  await driver.pressNamed(driver.translator.t('scanner.zoom', { zoom: 1 }));
+  network.refuse();
+  await driver.scanPass(await event.addPass());
+  await driver.press('result.backToScanner');
+  await driver.capture(
+    'scanner-pending-torch-zoom',
+    driver.getText('scanner.pendingCount', { count: 1 }),
+  );
+
+  await page.context().setOffline(true);
+  await driver.capture(
+    'scanner-offline',
+    driver.getText('scanner.offlinePendingCount', { count: 1 }),
+  );
+});
+
+test('refused check', async ({ app, driver, event }) => {
+  await driver.stubProblem('/verify', 409, 'CHECK_CONFLICT');
+  await app.presentPass(await event.addPass());
+  await expect(driver.getText('scanner.scanAgain')).toBeVisible();
+  await app.removePass();
+  await driver.capture('scanner-scan-again', driver.getText('scanner.scanAgain'));
+});
+
+test('camera problems', async ({ app, driver, consoleProblems }) => {
+  await app.setCameraScene({ status: 'error' });
+  await driver.capture('camera-error', driver.getText('camera.failed.title'));
+  expect(consoleProblems.splice(0).join()).toContain('The camera failed');
+
+  await app.setCameraScene({ status: 'starting' });
+  await driver.press('camera.failed.action');
+  await driver.capture('camera-starting', driver.getText('scanner.starting'));
+
+  await app.setCameraScene({ status: 'unavailable' });
+  await driver.capture('camera-unavailable', driver.getText('camera.unavailable.title'));
+});
+
+test('camera permission', async ({ app, driver, page }) => {
+  await app.setCameraScene({ permission: 'undetermined' });
+  // The Scanner reads the permission again when the app returns to the foreground.
+  for (const value of ['hidden', 'visible']) {
+    await page.evaluate((visibilityState) => {
+      Object.defineProperty(document, 'visibilityState', {
+        value: visibilityState,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  }
+  await driver.capture(
+    'camera-permission-request',
+    driver.getText('camera.permissionUndetermined.title'),
+  );
+
+  await app.setCameraScene({ permission: 'denied' });
+  await driver.press('camera.permissionUndetermined.action');
+  await driver.capture('camera-permission-denied', driver.getText('camera.permissionDenied.title'));
+});
+
+test('manual entry', async ({ driver, page, viewport }) => {
+  await driver.press('manualEntry.title');
+  const field = driver.getField('manualEntry.field');
+  await driver.capture('manual-entry-empty', field);
+
+  await field.fill('HLF 7');
+  await driver.press('manualEntry.submit');
+  await driver.capture('manual-entry-invalid', driver.getText('manualEntry.invalid'));
+
+  await field.fill('HLF-7K2M-94QX');
+  await driver.capture('manual-entry-valid', driver.getText('manualEntry.rule'));
+
+  // A browser shows no keyboard, so the window shrinks by the height of one.
+  if (viewport)
+    await page.setViewportSize({ ...viewport, height: Math.round(viewport.height * 0.6) });
+  await driver.capture('manual-entry-keyboard', field);
+});

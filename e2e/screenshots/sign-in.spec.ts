@@ -1,0 +1,90 @@
+import { CODE_RESEND_COOLDOWN_MS } from '@/constants/timing';
+
+import { expect, test } from './fixtures';
+
+test('launch', async ({ app, driver, page, consoleProblems }) => {
+  await page.goto('/no-such-screen');
+  await driver.capture('launch-unknown-link', driver.getText('notFound.title'));
+
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error('Storage is unavailable');
+    };
+  });
+  await app.launch();
+  await driver.capture('launch-crash', driver.getText('crash.title'));
+  expect(consoleProblems.splice(0).join()).toContain('Storage is unavailable');
+});
+
+test('sign-in', async ({ app, driver, guard, network, page }) => {
+  await app.launch();
+  await driver.capture('sign-in-empty', driver.getText('signIn.subtitle'));
+
+  await driver.pressNamed(driver.translator.t('settings.language'));
+  await driver.captureSheet('sign-in-language-sheet', driver.getText('settings.system'));
+  await driver.press('settings.system');
+
+  await driver.getField('signIn.email').fill('sam.example.com');
+  await driver.press('signIn.submit');
+  await driver.capture('sign-in-field-errors', driver.getText('signIn.emailInvalid'));
+
+  network.hold('/auth');
+  await driver.submitCredentials({ ...guard, password: `not-${guard.password}` });
+  await driver.capture('sign-in-submitting', driver.getField('common.loading'));
+  network.restore();
+  await driver.capture('sign-in-wrong-credentials', driver.getText('signIn.invalidCredentials'));
+
+  await page.context().setOffline(true);
+  await driver.capture('sign-in-no-connection', driver.getText('common.noConnection'));
+  await page.context().setOffline(false);
+
+  await driver.stubProblem('/auth/login', 429, 'RATE_LIMITED');
+  await driver.submitCredentials(guard);
+  await driver.capture('sign-in-rate-limited', driver.getText('signIn.rateLimited'));
+
+  await driver.stubProblem('/auth/login', 503, 'MAIL_UNAVAILABLE');
+  await driver.submitCredentials(guard);
+  await driver.capture('sign-in-mail-failed', driver.getText('signIn.mailUnavailable'));
+});
+
+test('one-time code', async ({ app, driver, guard, network, page }) => {
+  await app.launch();
+  await driver.submitCredentials(guard);
+  const wrongCode = (await driver.getMailedCode(guard)) === '481209' ? '481200' : '481209';
+  const field = driver.getField('code.field');
+
+  await field.fill(wrongCode.slice(0, 3));
+  await driver.capture('code-typing', field);
+
+  network.hold('/auth');
+  await field.fill(wrongCode);
+  await driver.capture('code-submitting', driver.getText('code.checking'));
+  network.restore();
+  await driver.capture('code-wrong', driver.getText('code.wrong', { count: 4 }));
+
+  await driver.getField('code.resend').click({ timeout: CODE_RESEND_COOLDOWN_MS * 2 });
+  await driver.capture('code-resent', driver.getText('code.resent'));
+
+  network.refuse();
+  await field.fill(wrongCode);
+  await driver.capture('code-no-connection', driver.getText('common.noConnection'));
+  network.restore();
+
+  await driver.stubProblem('/auth/code', 410, 'CODE_EXPIRED');
+  await driver.press('common.tryAgain');
+  await driver.capture('code-expired', driver.getText('code.expired'));
+  await page.unrouteAll();
+
+  for (const count of [3, 2, 1]) {
+    await field.fill(wrongCode);
+    await expect(driver.getText('code.wrong', { count })).toBeVisible();
+  }
+  await field.fill(wrongCode);
+  await driver.capture('sign-in-after-wrong-codes', driver.getText('signIn.tooManyCodeAttempts'));
+});
+
+test('ended session', async ({ driver, guard, platform }) => {
+  await driver.signIn(guard);
+  await platform.putUser({ ...guard, active: false });
+  await driver.capture('sign-in-after-expiry', driver.getText('signIn.sessionExpired'));
+});
