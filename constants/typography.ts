@@ -8,18 +8,19 @@ export const FONT_FILES = {
 export interface TextSpecification {
   fontFamily: keyof typeof FONT_FILES;
   fontSize: number;
+  letterSpacing?: number;
   /** How far the system text size enlarges it. Text that is large already grows less. */
   maxScale: number;
 }
 
 export const textVariants = {
-  total: { fontFamily: 'Roboto-Black', fontSize: 34, maxScale: 1.15 },
+  total: { fontFamily: 'Roboto-Black', fontSize: 34, maxScale: 1 },
   title: { fontFamily: 'Roboto-Bold', fontSize: 28, maxScale: 1.15 },
   heading: { fontFamily: 'Roboto-Bold', fontSize: 22, maxScale: 1.4 },
   subheading: { fontFamily: 'Roboto-Bold', fontSize: 18, maxScale: 1.7 },
-  button: { fontFamily: 'Roboto-Bold', fontSize: 17, maxScale: 1.7 },
+  button: { fontFamily: 'Roboto-Bold', fontSize: 17, maxScale: 1.5 },
   input: { fontFamily: 'Roboto-Regular', fontSize: 17, maxScale: 1.9 },
-  token: { fontFamily: 'Roboto-Medium', fontSize: 24, maxScale: 1.3 },
+  token: { fontFamily: 'Roboto-Medium', fontSize: 24, maxScale: 1.15 },
   body: { fontFamily: 'Roboto-Regular', fontSize: 16, maxScale: 2 },
   bodyStrong: { fontFamily: 'Roboto-Medium', fontSize: 16, maxScale: 2 },
   caption: { fontFamily: 'Roboto-Regular', fontSize: 14, maxScale: 2 },
@@ -27,8 +28,8 @@ export const textVariants = {
   badge: { fontFamily: 'Roboto-Bold', fontSize: 13, maxScale: 1.7 },
 
   // On a Result nothing is under 24.
-  verdictLarge: { fontFamily: 'Roboto-Black', fontSize: 104, maxScale: 1 },
-  verdict: { fontFamily: 'Roboto-Black', fontSize: 76, maxScale: 1 },
+  verdictLarge: { fontFamily: 'Roboto-Black', fontSize: 104, letterSpacing: -2, maxScale: 1 },
+  verdict: { fontFamily: 'Roboto-Black', fontSize: 76, letterSpacing: -2, maxScale: 1 },
   resultTitle: { fontFamily: 'Roboto-Black', fontSize: 40, maxScale: 1 },
   resultName: { fontFamily: 'Roboto-Bold', fontSize: 34, maxScale: 1.15 },
   resultStrong: { fontFamily: 'Roboto-Bold', fontSize: 24, maxScale: 1.25 },

@@ -21,9 +21,7 @@ export function ZoomButton({ camera }: { camera: CameraControls }): ReactElement
       onPress={() => camera.setZoom(zoom === 1 ? 2 : 1)}
       style={[cameraPanelStyle, styles.button]}
     >
-      <Text variant="button" maxScale={1.2}>
-        {zoom}×
-      </Text>
+      <Text variant="button">{zoom}×</Text>
     </Touchable>
   );
 }

@@ -6,6 +6,7 @@ import { StatusMessage } from '@/components/feedback/StatusMessage';
 import type { IconName } from '@/components/primitives/Icon';
 import { useTranslator } from '@/context/translator';
 import type { CameraProblem as Problem } from '@/hooks/scanner/useCameraControls';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 const ICONS: Record<Problem, IconName> = {
   permissionUndetermined: 'qrcode-scan',
@@ -22,11 +23,12 @@ interface CameraProblemProps {
 /** Says why there is no camera image, with the button that can bring it back. */
 export function CameraProblem({ problem, onResolve }: CameraProblemProps): ReactElement {
   const { t } = useTranslator();
+  const { isCompact } = useLayoutSize();
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
         <StatusMessage
-          icon={ICONS[problem]}
+          icon={isCompact ? null : ICONS[problem]}
           title={t(`camera.${problem}.title`)}
           body={t(`camera.${problem}.body`)}
         />

@@ -49,7 +49,7 @@ export const CheckListRow = memo(function CheckListRow(props: CheckListRowProps)
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" color={colors.textMuted} numberOfLines={3}>
+        <Text variant="caption" color={colors.textMuted}>
           {detail}
         </Text>
       </View>

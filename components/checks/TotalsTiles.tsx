@@ -42,7 +42,7 @@ function Tile({ count, label, colorPair }: TileProps): ReactElement {
       aria-label={`${label}: ${count}`}
       style={[styles.tile, { backgroundColor: colorPair.background }]}
     >
-      <Text variant="total" color={colorPair.text} maxScale={1} numberOfLines={1}>
+      <Text variant="total" color={colorPair.text} numberOfLines={1}>
         {formatCount(count)}
       </Text>
       <Text variant="captionStrong" color={colorPair.text} maxScale={1.3}>

@@ -37,7 +37,7 @@ export function Banner({ kind, message }: { kind: BannerKind; message: string })
       style={[styles.banner, { backgroundColor: background }]}
     >
       <Icon name={ICONS[kind]} color={icon} size={22} />
-      <Text variant="bodyStrong" style={styles.message}>
+      <Text variant="bodyStrong" maxScale={1.5} style={styles.message}>
         {message}
       </Text>
     </Animated.View>

@@ -10,7 +10,7 @@ import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 interface StatusMessageProps {
-  icon: IconName;
+  icon: IconName | null;
   title: string;
   body: string;
   /** The button that says what to do next. */
@@ -25,7 +25,7 @@ export function StatusMessage({ icon, title, body, children }: StatusMessageProp
 
   return (
     <View style={[styles.container, { gap: isCompact ? spacing.md : spacing.xl }]}>
-      <IconCircle name={icon} size={isCompact ? 56 : 112} />
+      {icon && <IconCircle name={icon} size={isCompact ? 56 : 112} />}
       <View style={styles.texts}>
         <Text role="heading" variant="heading" isCentered>
           {title}

@@ -7,6 +7,7 @@ import { Text } from '@/components/primitives/Text';
 import { spacing } from '@/constants/layout';
 import { useColorTheme } from '@/context/theme';
 import { useTranslator } from '@/context/translator';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 interface ScreenHeaderProps {
   title: string;
@@ -23,18 +24,24 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { colors } = useColorTheme();
   const { t } = useTranslator();
+  const { isCompact } = useLayoutSize();
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isCompact && styles.compactHeader]}>
       {hasBackButton && (
         <IconButton label={t('common.back')} icon="chevron-left" onPress={router.back} />
       )}
       <View style={[styles.titles, !hasBackButton && styles.titlesAtEdge]}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'} maxScale={1.15}>
           {title}
         </Text>
         {subtitle && (
-          <Text variant="caption" color={colors.textMuted} maxScale={1.5} numberOfLines={2}>
+          <Text
+            variant="caption"
+            color={colors.textMuted}
+            maxScale={1.3}
+            numberOfLines={isCompact ? 1 : 2}
+          >
             {subtitle}
           </Text>
         )}
@@ -46,6 +53,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  compactHeader: { paddingVertical: spacing.sm },
   titles: { flex: 1 },
   titlesAtEdge: { paddingLeft: spacing.xs },
 });

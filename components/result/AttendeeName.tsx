@@ -4,8 +4,8 @@ import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 import { ResultText } from './ResultText';
 
-/** A longer name does not fit two lines at the large size. */
-const MAX_LARGE_NAME_LENGTH = 28;
+/** About how many characters fit on a line at the large size. */
+const LARGE_LINE_LENGTH = 14;
 
 interface AttendeeNameProps {
   name: string;
@@ -16,14 +16,14 @@ interface AttendeeNameProps {
 
 export function AttendeeName({ name, color, isCrowded }: AttendeeNameProps): ReactElement {
   const { isCompact } = useLayoutSize();
-  const isLarge = name.length <= MAX_LARGE_NAME_LENGTH && !(isCompact && isCrowded);
+  const isLarge = name.length <= LARGE_LINE_LENGTH * (isCompact ? 1 : 2);
   const compactLineCount = isCrowded ? 3 : 5;
 
   return (
     <ResultText
       variant={isLarge ? 'resultName' : 'resultStrong'}
       color={color}
-      maxScale={isLarge && !isCompact ? undefined : 1}
+      maxScale={isLarge ? undefined : 1}
       numberOfLines={isCompact ? compactLineCount : 6}
     >
       {name}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { FontScaleLimit } from '@/context/fontScale';
 import { useRaisedBrightness } from '@/hooks/scanner/useRaisedBrightness';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { closeResult, retryVerification } from '@/store/thunks/scan';
 
@@ -8,11 +10,21 @@ import { AllowResult } from './AllowResult';
 import { DenyResult } from './DenyResult';
 import { UnverifiedResult } from './UnverifiedResult';
 
+/** A Result cannot scroll, so on a compact screen its text has no room to grow. */
 export function ResultOverlay({ timezone }: { timezone: string }): ReactElement {
+  const { isCompact } = useLayoutSize();
+  useRaisedBrightness();
+  return (
+    <FontScaleLimit maxScale={isCompact ? 1 : Infinity}>
+      <CurrentResult timezone={timezone} />
+    </FontScaleLimit>
+  );
+}
+
+function CurrentResult({ timezone }: { timezone: string }): ReactElement {
   const dispatch = useAppDispatch();
   const step = useAppSelector((state) => state.scan.step);
   const close = (): void => dispatch(closeResult());
-  useRaisedBrightness();
 
   if (step.phase !== 'answered') {
     return (

@@ -16,7 +16,7 @@ export function Pill({ label, leading, variant, color, backgroundColor }: PillPr
   return (
     <View style={[cameraPanelStyle, styles.pill, backgroundColor ? { backgroundColor } : null]}>
       {leading}
-      <Text variant={variant} color={color} maxScale={1.25} isCentered style={styles.label}>
+      <Text variant={variant} color={color} isCentered style={styles.label}>
         {label}
       </Text>
     </View>

@@ -36,10 +36,10 @@ export function ScanArea({ camera }: { camera: CameraControls }): ReactElement {
     <ScanStatusPill idleLabel={t(camera.isRunning ? readyKey : 'scanner.starting')} />
   );
 
-  // The pills have fixed slots, so that the brackets do not move when one appears or changes.
+  // Where there is room the pills have fixed slots, so that the brackets do not move.
   return (
     <View style={styles.area}>
-      <View style={isCompact ? styles.compactSyncSlot : styles.syncSlot}>
+      <View style={!isCompact && styles.syncSlot}>
         <SyncStatusPill />
       </View>
       <Viewfinder isReading={isVerifying} />
@@ -56,7 +56,6 @@ export function ScanArea({ camera }: { camera: CameraControls }): ReactElement {
 const styles = StyleSheet.create({
   area: { flex: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   syncSlot: { minHeight: 64, pointerEvents: 'none' },
-  compactSyncSlot: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'none' },
   statusSlot: { minHeight: 48, justifyContent: 'center', pointerEvents: 'none' },
   controls: {
     flexDirection: 'row',

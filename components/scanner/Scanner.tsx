@@ -8,6 +8,7 @@ import { CameraPreview } from '@/components/camera/CameraPreview';
 import { ResultOverlay } from '@/components/result/ResultOverlay';
 import { spacing } from '@/constants/layout';
 import { darkColors } from '@/constants/palette';
+import { FontScaleLimit } from '@/context/fontScale';
 import { ColorThemeProvider } from '@/context/theme';
 import { useTranslator } from '@/context/translator';
 import { useTotalsPolling } from '@/hooks/checks/useTotalsPolling';
@@ -15,6 +16,7 @@ import { useCameraControls } from '@/hooks/scanner/useCameraControls';
 import { useKeepAwake } from '@/hooks/scanner/useKeepAwake';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBottomPadding } from '@/hooks/ui/useContentStyle';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { useTapDelay } from '@/hooks/ui/useTapDelay';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useAppSelector } from '@/store/hooks';
@@ -31,6 +33,7 @@ export function Scanner({ shift }: { shift: ActiveShift }): ReactElement {
   const { t } = useTranslator();
   const camera = useCameraControls();
   const isFocused = useIsFocused();
+  const { isCompact } = useLayoutSize();
   const [{ isHardwareScannerEnabled }] = usePreferences();
   const isReady = useAppSelector((state) => state.scan.step.phase === 'ready');
   const isResultOpen = useAppSelector(selectIsResultOpen);
@@ -54,9 +57,11 @@ export function Scanner({ shift }: { shift: ActiveShift }): ReactElement {
           aria-hidden={isResultOpen}
           style={[styles.controls, { paddingTop, paddingBottom }, !isTappable && styles.inert]}
         >
-          <ScannerHeader shift={shift} />
-          <ScanArea camera={camera} />
-          <ScannerActions event={shift.event} />
+          <FontScaleLimit maxScale={isCompact ? 1.1 : 1.25}>
+            <ScannerHeader shift={shift} />
+            <ScanArea camera={camera} />
+            <ScannerActions event={shift.event} />
+          </FontScaleLimit>
         </View>
         {isResultOpen && <ResultOverlay timezone={shift.event.timezone} />}
         {isHardwareScannerEnabled && isFocused && <HardwareScannerInput />}

@@ -50,7 +50,7 @@ function Action({ icon, label, onPress }: ActionProps): ReactElement {
       style={[styles.action, { paddingVertical: isCompact ? spacing.sm : spacing.lg }]}
     >
       <Icon name={icon} color={colors.text} size={26} />
-      <Text variant="captionStrong" maxScale={1.2} isCentered>
+      <Text variant="captionStrong" isCentered>
         {label}
       </Text>
     </Touchable>

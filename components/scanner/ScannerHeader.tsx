@@ -12,9 +12,6 @@ import { useTranslator } from '@/context/translator';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import type { ActiveShift } from '@/types/session';
 
-/** The header must leave room for the camera image at any system text size. */
-const MAX_TEXT_SCALE = 1.2;
-
 export function ScannerHeader({ shift }: { shift: ActiveShift }): ReactElement {
   const { colors } = useColorTheme();
   const { t } = useTranslator();
@@ -25,20 +22,10 @@ export function ScannerHeader({ shift }: { shift: ActiveShift }): ReactElement {
     <View style={[cameraPanelStyle, styles.panel, isCompact && styles.compactPanel]}>
       <View style={styles.location}>
         <View style={styles.names}>
-          <Text
-            variant="caption"
-            color={cameraColors.textMuted}
-            maxScale={MAX_TEXT_SCALE}
-            numberOfLines={1}
-          >
+          <Text variant="caption" color={cameraColors.textMuted} numberOfLines={1}>
             {shift.event.name}
           </Text>
-          <Text
-            role="heading"
-            variant="heading"
-            maxScale={MAX_TEXT_SCALE}
-            numberOfLines={isCompact ? 1 : 2}
-          >
+          <Text role="heading" variant="heading" numberOfLines={isCompact ? 1 : 2}>
             {shift.zone.name}
           </Text>
         </View>
@@ -76,10 +63,8 @@ function Total({ icon, color, count, label }: TotalProps): ReactElement {
     <View style={styles.total}>
       <Icon name={icon} color={color} />
       <View style={styles.countAndLabel}>
-        <Text variant="heading" maxScale={MAX_TEXT_SCALE}>
-          {formatCount(count)}
-        </Text>
-        <Text variant="caption" color={cameraColors.textMuted} maxScale={MAX_TEXT_SCALE}>
+        <Text variant="heading">{formatCount(count)}</Text>
+        <Text variant="caption" color={cameraColors.textMuted}>
           {label}
         </Text>
       </View>

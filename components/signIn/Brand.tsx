@@ -26,7 +26,7 @@ export function Brand(): ReactElement {
       <Text role="heading" variant="title" isCentered>
         {APP_NAME}
       </Text>
-      <Text color={colors.textMuted} isCentered>
+      <Text color={colors.textMuted} maxScale={1.3} isCentered>
         {t('signIn.subtitle')}
       </Text>
     </View>

@@ -62,3 +62,18 @@ test('zone picker', async ({ app, driver, event, guard, network, sample }) => {
     driver.getText('zones.accessRemoved', { zone: firstZone.name }),
   );
 });
+
+test('camera permission', async ({ app, driver, event, guard, sample }) => {
+  await driver.signIn(guard);
+  await app.setCameraScene({ permission: 'undetermined' });
+  await driver.pressNamed(event.name);
+  await driver.pressNamed(sample.zones[0].name);
+  await driver.capture(
+    'camera-permission-request',
+    driver.getText('camera.permissionUndetermined.title'),
+  );
+
+  await app.setCameraScene({ permission: 'denied' });
+  await driver.press('camera.permissionUndetermined.action');
+  await driver.capture('camera-permission-denied', driver.getText('camera.permissionDenied.title'));
+});

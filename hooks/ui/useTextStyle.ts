@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import { textVariants, type TextVariant } from '@/constants/typography';
+import { textVariants, type TextSpecification, type TextVariant } from '@/constants/typography';
 import { useFontScale } from '@/context/fontScale';
 
 /**
@@ -11,11 +11,12 @@ export function useTextStyle(
   variant: TextVariant,
   maxScale: number = Infinity,
 ): TextStyle & { fontSize: number } {
-  const specification = textVariants[variant];
+  const specification: TextSpecification = textVariants[variant];
   const scale = Math.max(1, Math.min(useFontScale(), specification.maxScale, maxScale));
   return {
     fontFamily: specification.fontFamily,
     fontSize: Math.round(specification.fontSize * scale),
+    letterSpacing: specification.letterSpacing,
     includeFontPadding: false,
   };
 }
