@@ -1,9 +1,10 @@
 import { expect, test } from './support/fixtures';
-
-// Granting an empty list denies every permission, the camera's included.
-test.use({ hasWebcam: true, permissions: [] });
+import { ZONE_A } from './support/test-data';
 
 test.describe('Acceptance check 9: with camera permission denied', () => {
+  // Granting an empty list denies every permission in the browser, the camera's included.
+  test.use({ permissions: [] });
+
   test.beforeEach(({ app, guard, event }) => app.startShift(guard, event));
 
   test('the Scanner explains it and offers Open settings', async ({ app }) => {
@@ -19,4 +20,20 @@ test.describe('Acceptance check 9: with camera permission denied', () => {
 
     await expect(app.getHeading('ALLOW')).toBeVisible();
   });
+});
+
+test('a guard who is asked for the camera can scan after allowing it', async ({
+  app,
+  guard,
+  event,
+}) => {
+  await app.signIn(guard);
+  await app.setCameraScene({ permission: 'undetermined' });
+  await app.pickEvent(event);
+  await app.pickZone(ZONE_A);
+
+  await app.getButton('Turn on camera').click();
+  await app.presentPass(await event.addPass());
+
+  await expect(app.getHeading('ALLOW')).toBeVisible();
 });

@@ -4,8 +4,9 @@ import type { CameraPermissionStatus } from '@/types/device';
 export interface CameraScene {
   /** The content of each QR code in view. Every frame reports them until they are removed. */
   codes: string[];
+  /** The app shows `starting` only before its first frame, so set that before the Scanner opens. */
   status: 'running' | 'starting' | 'unavailable' | 'error';
-  /** With `null`, the browser's own camera permission applies. */
+  /** Read when the Scanner opens. With `null`, the browser's own camera permission applies. */
   permission: CameraPermissionStatus | null;
 }
 

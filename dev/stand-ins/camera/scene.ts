@@ -19,12 +19,5 @@ export function updateScene(changes: Partial<CameraScene>): void {
 
 window.addEventListener('message', ({ data, source }: MessageEvent<unknown>) => {
   const isFromHost = source === window || source === window.parent;
-  if (!isFromHost || !isCameraMessage(data)) return;
-
-  updateScene(data.changes);
-  if ('permission' in data.changes) {
-    // On a phone the permission changes in system settings, and the app then returns to the
-    // foreground. AppState reports that return for this event.
-    document.dispatchEvent(new Event('visibilitychange'));
-  }
+  if (isFromHost && isCameraMessage(data)) updateScene(data.changes);
 });
