@@ -85,6 +85,7 @@ const config: ExpoConfig = {
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    './plugins/withHardwareScannerSupport.ts',
     './plugins/withoutMlKitMetrics.ts',
     './plugins/withoutIosBackup.ts',
   ],
