@@ -20,7 +20,7 @@ const MINUTE_SECONDS = 60;
 
 export const SHARED_LIMITS = {
   accountLoginFailures: { points: 10, duration: 15 * MINUTE_SECONDS },
-  /** A venue's guards share one address, and a sign-in counts until it has succeeded. */
+  /** A venue's guards share one address, so 200 of them may mistype twice. */
   addressLoginFailures: { points: 500, duration: 15 * MINUTE_SECONDS },
   trustedDeviceLoginFailures: { points: 10, duration: 15 * MINUTE_SECONDS },
   /** Also bounds code guessing, since each new challenge costs a mail. */

@@ -1,17 +1,16 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { Logger } from 'pino';
 import { createApp } from './app.js';
 import { scheduleCleanup } from './cleanup.js';
 import { type Config, ConfigError } from './config.js';
-import { createDatabase, GUARD_POOL_LIMITS, PLATFORM_POOL_LIMITS } from './db/database.js';
+import { createDatabase, GUARD_POOL_SETTINGS, PLATFORM_POOL_SETTINGS } from './db/database.js';
 import type { Dependencies } from './dependencies.js';
 import { createMailer } from './features/auth/mailer.js';
 import { createRealtime } from './features/realtime/realtime.js';
+import { createHttpServer } from './http/http-server.js';
 import { createRateLimiters } from './rate-limiters.js';
 
-/** Above the 60 s idle timeout of common load balancers, so that they close first. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CONNECTION_SWEEP_MS = 50;
 
@@ -23,21 +22,18 @@ export interface RunningServer {
 }
 
 export async function startServer(config: Config, logger: Logger): Promise<RunningServer> {
-  const database = createDatabase(config.databaseUrl, GUARD_POOL_LIMITS, logger);
+  const database = createDatabase(config.databaseUrl, GUARD_POOL_SETTINGS, logger);
   const dependencies: Dependencies = {
     config,
     logger,
     database,
-    platformDatabase: createDatabase(config.databaseUrl, PLATFORM_POOL_LIMITS, logger),
+    platformDatabase: createDatabase(config.databaseUrl, PLATFORM_POOL_SETTINGS, logger),
     mailer: createMailer(config),
     rateLimiters: createRateLimiters(config, database),
     realtime: createRealtime(config, database, logger),
   };
 
-  const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createApp(dependencies),
-  );
+  const httpServer = createHttpServer(createApp(dependencies));
   dependencies.realtime.attach(httpServer);
   const port = await listen(httpServer, config);
   const cleanupTimer = scheduleCleanup(dependencies);

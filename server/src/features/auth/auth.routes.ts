@@ -22,7 +22,7 @@ export const authRoutes = [
     request: { body: loginRequestSchema },
     response: loginResponseSchema,
     problems: ['INVALID_CREDENTIALS', 'RATE_LIMITED', 'MAIL_UNAVAILABLE', 'SERVICE_UNAVAILABLE'],
-    handle: ({ body, request }, dependencies) => logIn(dependencies, body, request.ip),
+    handle: ({ body, request }, dependencies) => logIn(dependencies, body, request),
   }),
   defineRoute({
     method: 'post',

@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
+import type { Request } from 'express';
 import ipaddr from 'ipaddr.js';
+import pLimit from 'p-limit';
 import type { RateLimiterAbstract } from 'rate-limiter-flexible';
 import { hashSha256 } from '../../crypto.js';
 import { runInTransaction } from '../../db/database.js';
@@ -11,19 +13,49 @@ import type { LoginRequest, LoginResponse } from './auth.schemas.js';
 import { startChallenge } from './code.service.js';
 import { isDeviceTrusted } from './device-trust.js';
 import { verifyPassword } from './password.js';
-import { startSession } from './session.service.js';
+import { startSession, type VerifiedUser } from './session.service.js';
 
 interface FailureCounter {
   limiter: RateLimiterAbstract;
   key: string;
 }
 
+interface PasswordCheck {
+  user: VerifiedUser;
+  isTrusted: boolean;
+}
+
+/** A burst of sign-ins waits here instead of in the database pool, where scans would queue too. */
+const limitPasswordChecks = pLimit(3);
+
 export async function logIn(
   dependencies: Dependencies,
   login: LoginRequest,
-  clientAddress: string | undefined,
+  { ip, socket }: Pick<Request, 'ip' | 'socket'>,
 ): Promise<LoginResponse> {
-  const { database, rateLimiters } = dependencies;
+  const { user, isTrusted } = await limitPasswordChecks(() => {
+    // Hashing and mailing for clients that have timed out would keep the queue from draining.
+    if (socket.destroyed) throw new ApiError('SERVICE_UNAVAILABLE', 'The client disconnected');
+    return checkPassword(dependencies, login, ip);
+  });
+
+  if (!isTrusted) {
+    await startChallenge(dependencies, { ...user, email: login.email }, login.deviceId);
+    return { status: 'code_required' };
+  }
+
+  const signedIn = await runInTransaction(dependencies.database, (transaction) =>
+    startSession(transaction, dependencies, user),
+  );
+  if (!signedIn) throw createInvalidCredentialsError();
+  return { status: 'authenticated', ...signedIn };
+}
+
+async function checkPassword(
+  { database, rateLimiters }: Dependencies,
+  login: LoginRequest,
+  clientAddress: string | undefined,
+): Promise<PasswordCheck> {
   const [user] = await database.select().from(users).where(eq(users.email, login.email));
   const isTrusted = await isDeviceTrusted(database, login);
 
@@ -34,17 +66,7 @@ export async function logIn(
   if (!user?.active || !isPasswordCorrect) throw createInvalidCredentialsError();
   for (const { limiter, key } of counters) await limiter.reward(key);
 
-  const verifiedUser = { userId: user.id, credentialsVersion: user.credentialsVersion };
-  if (!isTrusted) {
-    await startChallenge(dependencies, { ...verifiedUser, email: user.email }, login.deviceId);
-    return { status: 'code_required' };
-  }
-
-  const signedIn = await runInTransaction(database, (transaction) =>
-    startSession(transaction, dependencies, verifiedUser),
-  );
-  if (!signedIn) throw createInvalidCredentialsError();
-  return { status: 'authenticated', ...signedIn };
+  return { user: { userId: user.id, credentialsVersion: user.credentialsVersion }, isTrusted };
 }
 
 /** A trusted device has a counter of its own, so a stranger's failures cannot lock it out. */

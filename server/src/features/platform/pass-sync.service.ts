@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { hashSha256 } from '../../crypto.js';
 import { type Executor, runInTransaction } from '../../db/database.js';
@@ -9,6 +10,8 @@ import { pruneStalePhotos } from '../photos/photos.queries.js';
 import { getEvent } from './lookups.js';
 import { parsePeriod } from './period.js';
 import type { PassBatchResult, PlatformPass } from './platform.schemas.js';
+
+const PASSES_BETWEEN_YIELDS = 20;
 
 type PassRow = Omit<typeof passes.$inferSelect, 'eventId'>;
 
@@ -22,7 +25,7 @@ export async function syncPasses(
     dependencies.platformDatabase,
     async (transaction) => {
       const { timezone } = await getEvent(transaction, eventId);
-      const rows = toPassRows(batch, timezone);
+      const rows = await toPassRows(batch, timezone);
       await upsertPassRows(transaction, eventId, rows);
 
       const tokenHashes = rows.map(({ tokenHash }) => tokenHash);
@@ -37,12 +40,15 @@ export async function syncPasses(
 }
 
 /** Returns one row for each pass, in the batch's order, or throws with every invalid field. */
-function toPassRows(batch: PlatformPass[], timezone: string): PassRow[] {
+async function toPassRows(batch: PlatformPass[], timezone: string): Promise<PassRow[]> {
   const rows: PassRow[] = [];
   const errors: FieldError[] = [];
   const tokenHashes = new Set<string>();
 
   for (const [index, pass] of batch.entries()) {
+    // Timezone arithmetic for a whole batch would hold up scans for tens of milliseconds.
+    if (index % PASSES_BETWEEN_YIELDS === 0) await yieldToEventLoop();
+
     const tokenHash = hashSha256(pass.token);
     if (tokenHashes.has(tokenHash)) {
       errors.push({ field: `passes[${index}].token`, message: 'Appears twice in this batch' });
