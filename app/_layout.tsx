@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
@@ -8,11 +8,14 @@ import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/selectors';
 
 export default function RootLayout(): ReactElement {
-  const { isDark } = useColorTheme();
+  const { colors, isDark } = useColorTheme();
   const isSignedIn = useAppSelector(selectUser) !== undefined;
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  // The native stack shows this colour behind the screens during a transition.
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
   return (
-    <>
+    <ThemeProvider value={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack screenOptions={useStackOptions()}>
         <Stack.Protected guard={isSignedIn}>
@@ -22,6 +25,6 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="(signed-out)" />
         </Stack.Protected>
       </Stack>
-    </>
+    </ThemeProvider>
   );
 }

@@ -27,7 +27,7 @@ export interface CameraViewProps {
   zoom: number;
   /** In view coordinates. Each new object focuses again. */
   focusPoint: Point | null;
-  /** Called for each analysed frame with the content of every QR code in it, possibly none. */
+  /** Called on every frame while a QR code is in view, with the content of each one. */
   onCodesRead(codes: string[]): void;
   /** Called each time the camera starts to deliver frames. */
   onStarted(capabilities: { hasTorch: boolean }): void;

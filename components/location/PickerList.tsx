@@ -13,7 +13,6 @@ interface PickerListProps<Item> {
   query: UseQueryResult<Item[]>;
   renderItem(item: Item): ReactElement;
   header?: ReactNode;
-  footer?: ReactNode;
   skeleton: ReactElement;
   emptyIcon: IconName;
   emptyTitle: string;
@@ -68,7 +67,6 @@ export function PickerList<Item>(props: PickerListProps<Item>): ReactElement {
     >
       {props.header}
       {renderContent()}
-      {props.footer}
     </ScrollContent>
   );
 }

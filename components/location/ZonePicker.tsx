@@ -12,6 +12,7 @@ import { spacing } from '@/constants/layout';
 import { useColorTheme } from '@/context/theme';
 import { useTranslator } from '@/context/translator';
 import { useZoneSelection } from '@/hooks/location/useZoneSelection';
+import { useBottomPadding } from '@/hooks/ui/useContentStyle';
 import { useAppSelector } from '@/store/hooks';
 import { selectShift } from '@/store/selectors';
 import type { ActiveShift } from '@/types/session';
@@ -45,12 +46,12 @@ export function ZonePicker({ event }: { event: ActiveShift['event'] }): ReactEle
             onPress={() => selectZone(zone)}
           />
         )}
-        footer={hasShift && <ChangeEventFooter />}
         skeleton={<Skeleton shape="row" itemCount={4} />}
         emptyIcon="map-marker-off-outline"
         emptyTitle={t('zones.empty')}
         errorTitle={t('zones.loadFailed')}
       />
+      {hasShift && <ChangeEventFooter />}
     </Screen>
   );
 }
@@ -59,8 +60,8 @@ function ChangeEventFooter(): ReactElement {
   const { colors } = useColorTheme();
   const { t } = useTranslator();
   return (
-    <View style={styles.footer}>
-      <Text variant="caption" color={colors.textMuted} isCentered>
+    <View style={[styles.footer, { paddingBottom: useBottomPadding() }]}>
+      <Text variant="caption" color={colors.textMuted} maxScale={1.2} isCentered>
         {t('zones.endsShift')}
       </Text>
       <Button
@@ -75,5 +76,5 @@ function ChangeEventFooter(): ReactElement {
 
 const styles = StyleSheet.create({
   message: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  footer: { gap: spacing.md, marginTop: 'auto', paddingTop: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

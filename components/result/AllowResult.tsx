@@ -29,7 +29,7 @@ const color = resultColors.allow.text;
 export function AllowResult({ response, timezone, onClose }: VerdictResultProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
-  const { windowWidth } = useLayoutSize();
+  const { windowWidth, isCompact } = useLayoutSize();
   const [touch, setTouch] = useState<'none' | 'pressed' | 'held'>('none');
   const remainingFraction = useAllowCountdown(touch !== 'none', onClose);
   const barStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: remainingFraction.get() }] }));
@@ -70,7 +70,7 @@ export function AllowResult({ response, timezone, onClose }: VerdictResultProps)
           </ResultText>
         </View>
         <AttendeePhoto photoUrl={response.photoUrl} />
-        <View style={styles.details}>
+        <View style={[styles.details, { gap: isCompact ? spacing.xs : spacing.sm }]}>
           {response.attendeeName && (
             <AttendeeName
               name={response.attendeeName}
@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
-  details: { flexShrink: 1, gap: spacing.xs, overflow: 'hidden' },
+  details: { flexShrink: 1, overflow: 'hidden' },
   category: {
     alignSelf: 'center',
     maxWidth: '100%',

@@ -57,7 +57,7 @@ export function AttendeePhoto({ photoUrl }: { photoUrl: string | null }): ReactE
 }
 
 const styles = StyleSheet.create({
-  space: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 320, maxHeight: 360 },
+  space: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 336, maxHeight: 378 },
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',

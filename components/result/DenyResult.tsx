@@ -43,6 +43,7 @@ export function DenyResult({ response, timezone, onClose }: VerdictResultProps):
         </View>
       }
     >
+      <View style={styles.topSpace} />
       <View style={[styles.verdict, isCompact && styles.compactVerdict]}>
         <Icon name="close-octagon" color={color} size={isCompact ? 44 : 128} />
         <ResultText role="heading" variant={isCompact ? 'verdict' : 'verdictLarge'} color={color}>
@@ -68,6 +69,8 @@ export function DenyResult({ response, timezone, onClose }: VerdictResultProps):
 }
 
 const styles = StyleSheet.create({
+  // It shrinks before the name does.
+  topSpace: { height: 48, flexShrink: 1000 },
   verdict: { alignItems: 'center', justifyContent: 'center' },
   compactVerdict: { flexDirection: 'row' },
   card: {

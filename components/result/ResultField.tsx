@@ -47,5 +47,5 @@ export function ResultField({ kind, buttons, children }: ResultFieldProps): Reac
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.lg },
-  content: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  content: { flex: 1, overflow: 'hidden' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/primitives/Icon';
 import { Spinner } from '@/components/primitives/Spinner';
+import { spacing } from '@/constants/layout';
 import { resultColors } from '@/constants/palette';
 import { useTranslator } from '@/context/translator';
 import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
@@ -56,17 +57,17 @@ export function UnverifiedResult(props: UnverifiedResultProps): ReactElement {
         </>
       }
     >
-      <View style={styles.icon}>
+      <View style={[styles.message, { gap: isCompact ? spacing.sm : spacing.xl }]}>
         <Icon name="wifi-off" color={color} size={isCompact ? 56 : 120} />
+        <ResultText role="heading" variant={isCompact ? 'resultName' : 'resultTitle'} color={color}>
+          {title}
+        </ResultText>
+        <ResultText color={color}>{t('result.noVerdict')}</ResultText>
       </View>
-      <ResultText role="heading" variant={isCompact ? 'resultName' : 'resultTitle'} color={color}>
-        {title}
-      </ResultText>
-      <ResultText color={color}>{t('result.noVerdict')}</ResultText>
     </ResultField>
   );
 }
 
 const styles = StyleSheet.create({
-  icon: { alignItems: 'center' },
+  message: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,11 +1,10 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { useTranslator } from '@/context/translator';
+import { useWedgeInput } from '@/hooks/scanner/useWedgeInput';
 import { useAppDispatch } from '@/store/hooks';
 import { handleHardwareRead } from '@/store/thunks/reads';
-
-const REFOCUS_INTERVAL_MS = 250;
 
 /**
  * A keyboard-wedge scanner types into this invisible input. It is uncontrolled, because a
@@ -14,19 +13,11 @@ const REFOCUS_INTERVAL_MS = 250;
 export function HardwareScannerInput(): ReactElement {
   const dispatch = useAppDispatch();
   const { t } = useTranslator();
-  const inputRef = useRef<TextInput>(null);
-
-  // Navigation, a tap or a return to the foreground takes the focus, not always with an event.
-  useEffect(() => {
-    const timer = setInterval(() => {
-      if (!inputRef.current?.isFocused()) inputRef.current?.focus();
-    }, REFOCUS_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const wedgeProps = useWedgeInput((text) => dispatch(handleHardwareRead(text)));
 
   return (
     <TextInput
-      ref={inputRef}
+      {...wedgeProps}
       aria-label={t('scanner.hardwareInput')}
       autoFocus
       showSoftInputOnFocus={false}
@@ -37,10 +28,6 @@ export function HardwareScannerInput(): ReactElement {
       spellCheck={false}
       caretHidden
       contextMenuHidden
-      onSubmitEditing={({ nativeEvent: { text } }) => {
-        inputRef.current?.clear();
-        dispatch(handleHardwareRead(text));
-      }}
       style={styles.input}
     />
   );

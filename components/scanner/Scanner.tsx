@@ -14,6 +14,7 @@ import { useTranslator } from '@/context/translator';
 import { useTotalsPolling } from '@/hooks/checks/useTotalsPolling';
 import { useCameraControls } from '@/hooks/scanner/useCameraControls';
 import { useKeepAwake } from '@/hooks/scanner/useKeepAwake';
+import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBottomPadding } from '@/hooks/ui/useContentStyle';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
@@ -41,6 +42,8 @@ export function Scanner({ shift }: { shift: ActiveShift }): ReactElement {
   const isTappable = useTapDelay(isReady);
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   const paddingBottom = useBottomPadding();
+  // Back would leave the app before the verdict shows. An open Result handles it itself.
+  useAndroidBack(null, !isReady && !isResultOpen);
   useKeepAwake();
   useTotalsPolling(shift);
   // The totals are spoken after the Result closes, so that they do not interrupt the verdict.

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useServices } from '@/context/services';
@@ -53,15 +53,17 @@ export function useCheckRows(shift: ActiveShift, filter: CheckFilter): CheckRows
     gcTime: 0,
   });
 
+  const { data: serverData, hasNextPage, isFetching } = serverQuery;
+  const isLocalOnly = !isOnline || hasLastFetchFailed(serverQuery);
+
   const { data: localChecks } = useQuery({
-    queryKey: [...queryKeys.localChecks, userId, eventId, dayEndMs],
+    // Server pages are saved to the history, so it is read again when it has to replace them.
+    queryKey: [...queryKeys.localChecks, userId, eventId, dayEndMs, filter, isLocalOnly],
+    placeholderData: keepPreviousData,
     queryFn: () => (userId ? history.list({ userId, eventId, dayEndMs }) : []),
     gcTime: 0,
     structuralSharing: false,
   });
-
-  const { data: serverData, hasNextPage, isFetching } = serverQuery;
-  const isLocalOnly = !isOnline || hasLastFetchFailed(serverQuery);
 
   const rows = useMemo(() => {
     const pendingChecks = queuedChecks.filter(

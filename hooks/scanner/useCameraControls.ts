@@ -1,8 +1,8 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback, useState, type Dispatch, type SetStateAction } from 'react';
 
 import { useServices } from '@/context/services';
-import { useIsForeground } from '@/hooks/app/useIsForeground';
+import { useIsScreenVisible } from '@/hooks/app/useIsScreenVisible';
 import { logFailure } from '@/services/logging';
 import { useAppDispatch } from '@/store/hooks';
 import { handleCameraFrame } from '@/store/thunks/reads';
@@ -31,8 +31,7 @@ export interface CameraControls {
 export function useCameraControls(): CameraControls {
   const dispatch = useAppDispatch();
   const { systemSettings } = useServices().device;
-  const isFocused = useIsFocused();
-  const isActive = useIsForeground() && isFocused;
+  const isActive = useIsScreenVisible();
   const permission = useCameraPermission();
   const [runStatus, setRunStatus] = useState<RunStatus>('starting');
   const [hasTorch, setHasTorch] = useState(false);
@@ -40,7 +39,8 @@ export function useCameraControls(): CameraControls {
   const [zoom, setZoom] = useState(1);
 
   // Another app that held the camera has usually released it by the time the guard returns.
-  if (!isActive && runStatus === 'failed') setRunStatus('starting');
+  const hasStopped = runStatus === 'failed' || runStatus === 'unavailable';
+  if (hasStopped && !isActive) setRunStatus('starting');
 
   const onCodesRead = useCallback(
     (codes: string[]) => {

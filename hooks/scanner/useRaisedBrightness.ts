@@ -1,17 +1,17 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/services';
-import { useIsForeground } from '@/hooks/app/useIsForeground';
+import { useIsScreenVisible } from '@/hooks/app/useIsScreenVisible';
 import { logFailure } from '@/services/logging';
 
-/** Raises the brightness while the component is mounted and the app is in the foreground. */
+/** Raises the brightness while the component is mounted on the visible screen. */
 export function useRaisedBrightness(): void {
   const { brightness } = useServices().device;
-  const isForeground = useIsForeground();
+  const isVisible = useIsScreenVisible();
 
   useEffect(() => {
-    if (!isForeground) return;
+    if (!isVisible) return;
     brightness.raise().catch(logFailure('Raising the brightness'));
     return () => void brightness.restore().catch(logFailure('Restoring the brightness'));
-  }, [brightness, isForeground]);
+  }, [brightness, isVisible]);
 }

@@ -1,16 +1,18 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While the component is mounted, Android's back button calls `onBack`, or with null is ignored. */
-export function useAndroidBack(onBack: (() => void) | null): void {
+/** On the focused screen, Android's back button calls `onBack`, or with null does nothing. */
+export function useAndroidBack(onBack: (() => void) | null, isEnabled: boolean = true): void {
+  const isActive = useIsFocused() && isEnabled && Platform.OS === 'android';
   const handleBack = useEffectEvent(() => onBack?.());
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (!isActive) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isActive]);
 }

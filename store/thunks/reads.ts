@@ -8,11 +8,12 @@ export function handleCameraFrame(codes: string[]): AppThunk {
   return (dispatch, getState, { duplicateReadFilter }) => {
     const tokens = [...new Set(codes.map((code) => code.trim()))];
     const [newToken] = tokens.filter((token) => !duplicateReadFilter.recordRead(token));
-    if (tokens.length === 0 || getState().scan.step.phase !== 'ready') return;
+    const { step, hint } = getState().scan;
+    if (tokens.length === 0 || step.phase !== 'ready') return;
 
     if (tokens.length > 1) dispatch(hintShown('multipleCodes'));
-    else if (newToken === undefined) dispatch(hintShown('duplicateRead'));
-    else void dispatch(verifyToken(newToken, 'camera'));
+    else if (newToken !== undefined) void dispatch(verifyToken(newToken, 'camera'));
+    else if (hint !== 'scanAgain') dispatch(hintShown('duplicateRead'));
   };
 }
 
@@ -20,7 +21,7 @@ export function handleCameraFrame(codes: string[]): AppThunk {
 export function handleHardwareRead(text: string): AppThunk {
   return (dispatch, getState, { duplicateReadFilter }) => {
     const token = text.trim();
-    // A CR LF suffix submits twice, the second time with no text.
+    // A CR LF suffix submits twice, the second time with no new text.
     if (token === '') return;
 
     const { step } = getState().scan;
