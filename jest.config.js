@@ -1,3 +1,6 @@
+// The phone's timezone differs from every test event's, so a time in the wrong zone shows.
+process.env.TZ = 'America/New_York';
+
 const PACKAGES_TO_TRANSFORM = [
   '(jest-)?react-native',
   '@react-native',
@@ -15,6 +18,10 @@ const createProject = (platform) => ({
   displayName: platform,
   roots: ['<rootDir>/test'],
   testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  // Sockets need these to stay real while the clock is fake.
+  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: {
     // The React Native build of axios has no working HTTP adapter under Jest.
@@ -27,4 +34,5 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  testTimeout: 120_000,
 };

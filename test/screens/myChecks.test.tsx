@@ -1,0 +1,216 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getRowLabels, openMyChecks, press, queuePendingCheck } from '../support/actions';
+import { SOUTH_GATE } from '../support/builders';
+import { SECOND_MS, START_TIME } from '../support/clock';
+import { BAD_GATEWAY } from '../support/fakeApi/faults';
+import { launchApp, type App } from '../support/renderApp';
+import { advanceTime, findText, waitUntil } from '../support/waiting';
+
+const ALLOW_ROW = 'Amara Diallo, ALLOW, North Gate, 13:10';
+const DENY_ROW = 'Unknown pass, DENY, South Gate · Pass not recognised, 13:20';
+
+async function openListWithTwoChecks() {
+  const app = await launchApp();
+  app.api.addCheck({ scannedAt: '2027-06-15T11:10:00.000Z' });
+  app.api.addCheck({
+    scannedAt: '2027-06-15T11:20:00.000Z',
+    verdict: 'DENY',
+    reason: 'UNKNOWN_PASS',
+    attendeeName: null,
+    zoneId: SOUTH_GATE.id,
+    zoneName: SOUTH_GATE.name,
+  });
+  await openMyChecks(app);
+  return app;
+}
+
+async function selectFilter(app: App, name: string) {
+  await press(name, 'radio');
+  await app.waitUntilIdle();
+}
+
+it('lists the name, verdict, zone and time of each check, newest first', async () => {
+  await openListWithTwoChecks();
+
+  expect(getRowLabels()).toEqual([DENY_ROW, ALLOW_ROW]);
+});
+
+it('shows the totals of the shift', async () => {
+  await openListWithTwoChecks();
+
+  expect(screen.getByLabelText('Allowed this shift: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Denied this shift: 1')).toBeOnTheScreen();
+});
+
+it('lists once a check that both the phone and the server have', async () => {
+  const app = await launchApp();
+  await app.scan(app.api.addPass().token);
+  await press('Next scan');
+
+  await openMyChecks(app);
+
+  expect(getRowLabels()).toEqual(['Amara Diallo, ALLOW, North Gate, 14:00']);
+});
+
+it('shows a skeleton while the first page loads', async () => {
+  const app = await launchApp();
+  app.api.failNext('/checks', { delayMs: 3000 });
+
+  await press('My checks');
+
+  expect(await waitUntil(() => screen.getByRole('progressbar'))).toBeOnTheScreen();
+});
+
+it('says when there are no checks', async () => {
+  await openMyChecks(await launchApp());
+
+  expect(screen.getByText('No checks yet today.')).toBeOnTheScreen();
+});
+
+describe('the filter', () => {
+  it.each([
+    ['Allow', ALLOW_ROW],
+    ['Deny', DENY_ROW],
+  ])('%s lists only that verdict', async (filterName, expectedRow) => {
+    const app = await openListWithTwoChecks();
+
+    await selectFilter(app, filterName);
+
+    expect(getRowLabels()).toEqual([expectedRow]);
+  });
+
+  it('says when it matches no check', async () => {
+    const app = await launchApp();
+    app.api.addCheck();
+    await openMyChecks(app);
+
+    await selectFilter(app, 'Deny');
+
+    expect(screen.getByText('No passes denied today.')).toBeOnTheScreen();
+  });
+});
+
+describe('a pending check', () => {
+  async function openListWithPendingCheck() {
+    const app = await launchApp();
+    app.api.failAlways('/verify', 'dropRequest');
+    await queuePendingCheck(app);
+    await openMyChecks(app);
+    return app;
+  }
+
+  it('has a "Sending…" badge', async () => {
+    await openListWithPendingCheck();
+
+    expect(screen.getByText('Sending…')).toBeOnTheScreen();
+  });
+
+  it('becomes a row with its verdict when it is answered', async () => {
+    const app = await openListWithPendingCheck();
+    app.api.clearFaults();
+
+    await advanceTime(2000);
+    await app.waitUntilIdle();
+
+    expect(getRowLabels()).toEqual(['Amara Diallo, ALLOW, North Gate, 14:00']);
+  });
+
+  it('loses its badge when only the socket confirms it', async () => {
+    const app = await openListWithPendingCheck();
+    app.api.clearFaults();
+    app.api.failAlways('/verify', 'dropResponse');
+
+    await advanceTime(2000);
+
+    await waitUntil(() =>
+      expect(getRowLabels()).toEqual(['Waiting for verdict, North Gate, 14:00']),
+    );
+  });
+});
+
+describe('without an answer from the server', () => {
+  it('lists the local history after a restart, and says so', async () => {
+    const app = await launchApp();
+    await app.scan(app.api.addPass().token);
+    await app.setOnline(false);
+    await app.restart();
+
+    await openMyChecks(app);
+
+    expect(getRowLabels()).toEqual(['Amara Diallo, ALLOW, North Gate, 14:00']);
+    expect(screen.getByText(/Showing the checks saved on this phone/)).toBeOnTheScreen();
+  });
+
+  it('filters the checks that the server listed earlier', async () => {
+    const app = await openListWithTwoChecks();
+    await app.setOnline(false);
+
+    await selectFilter(app, 'Deny');
+
+    expect(getRowLabels()).toEqual([DENY_ROW]);
+  });
+
+  it('offers to try again when the phone has no checks', async () => {
+    const app = await launchApp();
+    app.api.addCheck();
+    app.api.failNext('/checks', BAD_GATEWAY);
+    await openMyChecks(app);
+    expect(screen.getByText('Could not load your checks')).toBeOnTheScreen();
+
+    await press('Try again');
+
+    expect(await findText('Amara Diallo')).toBeOnTheScreen();
+  });
+
+  it('recovers by itself', async () => {
+    const app = await launchApp();
+    app.api.addCheck();
+    app.api.failNext('/checks', BAD_GATEWAY);
+    await openMyChecks(app);
+
+    await advanceTime(5000);
+
+    expect(await findText('Amara Diallo')).toBeOnTheScreen();
+  });
+});
+
+describe('with 5,000 checks', () => {
+  async function openLongList() {
+    const app = await launchApp();
+    const requestCount = app.api.getRequests('/checks').length;
+    for (let index = 0; index < 5000; index += 1) {
+      const scannedAt = new Date(Date.parse(START_TIME) - index * SECOND_MS).toISOString();
+      app.api.addCheck({ scannedAt, attendeeName: `Attendee ${index}` });
+    }
+    await openMyChecks(app);
+    const getCursors = () =>
+      app.api
+        .getRequests('/checks')
+        .slice(requestCount)
+        .map(({ query }) => query.cursor);
+    return { app, getCursors };
+  }
+
+  it('requests only the first page', async () => {
+    const { getCursors } = await openLongList();
+
+    expect(getCursors()).toEqual([undefined]);
+  });
+
+  it('renders only the rows near the top', async () => {
+    await openLongList();
+
+    expect(screen.getByText('Attendee 0')).toBeOnTheScreen();
+    expect(getRowLabels().length).toBeLessThan(50);
+  });
+
+  it('requests the next page at the end of the list', async () => {
+    const { app, getCursors } = await openLongList();
+
+    fireEvent(screen.getByText('Attendee 0'), 'endReached');
+    await app.waitUntilIdle();
+
+    expect(getCursors()).toEqual([undefined, '100']);
+  });
+});
