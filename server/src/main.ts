@@ -6,7 +6,6 @@ try {
   const config = loadConfig(process.env);
   const logger = createLogger(config.logLevel);
   const server = await startServer(config, logger);
-  logger.info({ port: server.port }, 'Listening');
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     // Ctrl-C under npm delivers the signal twice; stop() is idempotent.
@@ -15,6 +14,7 @@ try {
       void server.stop().then(() => process.exit(0));
     });
   }
+  logger.info({ port: server.port }, 'Listening');
 } catch (error) {
   if (!(error instanceof ConfigError)) throw error;
   console.error(error.message);

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
+import pTimeout from 'p-timeout';
 import type { Logger } from 'pino';
 import { createApp } from './app.js';
 import { scheduleCleanup } from './cleanup.js';
@@ -11,10 +12,11 @@ import { createRealtime } from './features/realtime/realtime.js';
 import { createHttpServer } from './http/http-server.js';
 import { createRateLimiters } from './rate-limiters.js';
 
-const SHUTDOWN_TIMEOUT_MS = 10_000;
+const DRAIN_TIMEOUT_MS = 10_000;
+const POOL_END_TIMEOUT_MS = 2000;
 const IDLE_CONNECTION_SWEEP_MS = 50;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   dependencies: Dependencies;
   /** Lets the requests in flight finish, then releases every connection. Idempotent. */
@@ -44,15 +46,13 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
     const sweepTimer = setInterval(() => {
       httpServer.closeIdleConnections();
     }, IDLE_CONNECTION_SWEEP_MS);
-    const deadlineTimer = setTimeout(() => {
-      httpServer.closeAllConnections();
-    }, SHUTDOWN_TIMEOUT_MS);
-
     // Socket.IO also closes the HTTP server that it is attached to, and waits for it.
-    await dependencies.realtime.close();
+    await waitAtMost(DRAIN_TIMEOUT_MS, dependencies.realtime.close());
     clearInterval(sweepTimer);
-    clearTimeout(deadlineTimer);
-    await Promise.all([database.$client.end(), dependencies.platformDatabase.$client.end()]);
+    httpServer.closeAllConnections();
+
+    const pools = [database.$client, dependencies.platformDatabase.$client];
+    await waitAtMost(POOL_END_TIMEOUT_MS, Promise.all(pools.map((pool) => pool.end())));
   }
 
   let shutdown: Promise<void> | undefined;
@@ -67,4 +67,9 @@ async function listen(httpServer: Server, { host, port }: Config): Promise<numbe
   }
   const address = httpServer.address();
   return typeof address === 'object' && address ? address.port : port;
+}
+
+/** An offline phone never acknowledges a close, and a long statement holds its connection. */
+async function waitAtMost(milliseconds: number, task: Promise<unknown>): Promise<void> {
+  await pTimeout(task, { milliseconds, message: false });
 }

@@ -87,6 +87,12 @@ describe('PUT /platform/events/:eventId/passes', () => {
     expect(getInvalidFields(response)).toEqual(['passes']);
   });
 
+  it('rejects a million empty passes', async () => {
+    const response = await putPasses(server, guard.eventId, Array<object>(1_000_000).fill({}));
+
+    expect(getOutcome(response)).toBe('400 VALIDATION_FAILED');
+  });
+
   it.each([
     ['an unknown status', 'status', 'cancelled'],
     ['a missing name', 'attendeeName', undefined],

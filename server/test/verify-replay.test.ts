@@ -99,6 +99,15 @@ describe('a repeated checkId', () => {
     expect(replay.body).toMatchObject({ checkId, totals: { denyCount: 1 } });
   });
 
+  it('is out of scope for another guard who sends the same request', async () => {
+    const { checkId } = await scanToken(server, guard);
+    const { sessionToken } = await createGuardOnShift(server, guard.eventId);
+
+    const response = await postVerify(server, { ...guard, sessionToken }, { checkId });
+
+    expect(getOutcome(response)).toBe('403 OUT_OF_SCOPE');
+  });
+
   it.each<[string, () => Promise<GuardOnShift>, string]>([
     ['token', () => Promise.resolve(guard), 'SECOND_TOKEN'],
     ['shift', () => openShift(server, guard, guard.eventId, 'a'), 'FIRST_TOKEN'],

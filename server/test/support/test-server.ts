@@ -11,7 +11,7 @@ import { type MailServer, startMailServer } from './mail-server.js';
 import { assertMatchesContract } from './openapi-contract.js';
 import { createTemporaryDatabase, queryDatabase, type TemporaryDatabase } from './postgres.js';
 
-export interface RequestOptions {
+interface RequestOptions {
   token?: string;
   body?: object | string;
   headers?: Record<string, string>;

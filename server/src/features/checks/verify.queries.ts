@@ -10,7 +10,7 @@ import type { Pass } from './verdict.js';
 
 const REPEAT_ENTRY_WINDOW_MS = 30 * 60 * 1000;
 
-export interface Scan {
+interface Scan {
   checkId: string;
   shiftId: string;
   userId: string;
@@ -19,12 +19,12 @@ export interface Scan {
   tokenHash: string;
 }
 
-export interface Decision extends CheckOutcome {
+interface Decision extends CheckOutcome {
   checkedAt: Date;
   previousAllowAt: Date | null;
 }
 
-export interface StoredCheck extends Decision {
+interface StoredCheck extends Decision {
   totals: ShiftTotals;
 }
 

@@ -17,7 +17,15 @@ export const MAX_PASS_BATCH_SIZE = 1000;
 export const MAX_PASS_BATCH_BYTES = 20 * 1024 * 1024;
 const MAX_LIST_LENGTH = 500;
 
-const zoneIdsSchema = z.array(platformIdSchema).max(MAX_LIST_LENGTH);
+/** zod validates every item before the length, so the excess is cut off first: refusal is quick. */
+function createListSchema<Item>(itemSchema: z.ZodType<Item>, maxLength: number): z.ZodType<Item[]> {
+  return z.preprocess(
+    (value) => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value),
+    z.array(itemSchema).max(maxLength),
+  );
+}
+
+const zoneIdsSchema = createListSchema(platformIdSchema, MAX_LIST_LENGTH);
 
 const eventTimeSchema = z.iso
   .datetime({ offset: true, local: true, error: 'Must be an ISO 8601 date and time' })
@@ -103,7 +111,7 @@ const platformPassSchema = z
 export type PlatformPass = z.infer<typeof platformPassSchema>;
 
 export const passBatchSchema = z
-  .object({ passes: z.array(platformPassSchema).max(MAX_PASS_BATCH_SIZE) })
+  .object({ passes: createListSchema(platformPassSchema, MAX_PASS_BATCH_SIZE) })
   .meta({ id: 'PassBatch' });
 
 const photoErrorSchema = z
