@@ -20,7 +20,7 @@ export const textVariants = {
   subheading: { fontFamily: 'Roboto-Bold', fontSize: 18, maxScale: 1.7 },
   button: { fontFamily: 'Roboto-Bold', fontSize: 17, maxScale: 1.5 },
   input: { fontFamily: 'Roboto-Regular', fontSize: 17, maxScale: 1.9 },
-  token: { fontFamily: 'Roboto-Medium', fontSize: 24, maxScale: 1.15 },
+  token: { fontFamily: 'Roboto-Medium', fontSize: 24, maxScale: 1.1 },
   body: { fontFamily: 'Roboto-Regular', fontSize: 16, maxScale: 2 },
   bodyStrong: { fontFamily: 'Roboto-Medium', fontSize: 16, maxScale: 2 },
   caption: { fontFamily: 'Roboto-Regular', fontSize: 14, maxScale: 2 },

@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     borderRadius: radius.card,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

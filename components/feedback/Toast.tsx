@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { radius, spacing } from '@/constants/layout';
+import { FontScaleLimit } from '@/context/fontScale';
 import { useBottomPadding } from '@/hooks/ui/useContentStyle';
 
 import { Banner } from './Banner';
@@ -26,7 +27,9 @@ export function Toast({ message, onTimeout }: ToastProps): ReactElement {
   return (
     <Portal>
       <View style={[styles.toast, { bottom }]}>
-        <Banner kind="error" message={message} />
+        <FontScaleLimit maxScale={1.2}>
+          <Banner kind="error" message={message} />
+        </FontScaleLimit>
       </View>
     </Portal>
   );

@@ -59,8 +59,9 @@ export function ZonePicker({ event }: { event: ActiveShift['event'] }): ReactEle
 function ChangeEventFooter(): ReactElement {
   const { colors } = useColorTheme();
   const { t } = useTranslator();
+  const paddingBottom = useBottomPadding();
   return (
-    <View style={[styles.footer, { paddingBottom: useBottomPadding() }]}>
+    <View style={[styles.footer, { paddingBottom, borderColor: colors.border }]}>
       <Text variant="caption" color={colors.textMuted} maxScale={1.2} isCentered>
         {t('zones.endsShift')}
       </Text>
@@ -76,5 +77,10 @@ function ChangeEventFooter(): ReactElement {
 
 const styles = StyleSheet.create({
   message: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+  },
 });

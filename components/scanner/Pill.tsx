@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: spacing.sm,
     maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.panel,
     pointerEvents: 'none',
