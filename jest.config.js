@@ -34,5 +34,7 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core idle, which doubles the run time on a machine with two.
+  maxWorkers: '100%',
   testTimeout: 120_000,
 };
