@@ -4,7 +4,7 @@ import { RefreshControl } from 'react-native';
 import { chooseZone, getTotalsLabel, press, startShift } from '../support/actions';
 import { buildEvent, buildZone, NORTH_GATE, SOUTH_GATE } from '../support/builders';
 import { BAD_GATEWAY } from '../support/fakeApi/faults';
-import { launchApp, renderApp } from '../support/renderApp';
+import { launchApp, mountApp, renderApp } from '../support/renderApp';
 import { createScenario, type Scenario } from '../support/scenario';
 import { findHeading, findText, waitUntil } from '../support/waiting';
 
@@ -25,6 +25,15 @@ describe('the Event picker', () => {
     expect(
       screen.getByRole('button', { name: 'Harbour Summit, On now, 14 – 17 Jun 2027, Pier Hall' }),
     ).toBeOnTheScreen();
+  });
+
+  it('shows a skeleton while the events load', async () => {
+    const scenario = await createScenario({ stage: 'signedIn' });
+    scenario.api.failNext('/events', { delayMs: 3000 });
+
+    mountApp(scenario);
+
+    expect(await waitUntil(() => screen.getByRole('progressbar'))).toBeOnTheScreen();
   });
 
   it('says when the guard has no events', async () => {
@@ -67,6 +76,15 @@ describe('the Zone picker', () => {
 
     expect(await findText('South Gate')).toBeOnTheScreen();
     expect(screen.queryByText('North Gate')).toBeNull();
+  });
+
+  it('says when the event has no zones for the guard', async () => {
+    const { api } = await launchApp({ stage: 'signedIn' });
+    api.failNext('/events/harbour-summit/zones', { status: 200, body: { zones: [] } });
+
+    await press(/^Harbour Summit,/);
+
+    expect(await findText('No zones assigned to you.')).toBeOnTheScreen();
   });
 
   it('opens a shift in the chosen zone', async () => {

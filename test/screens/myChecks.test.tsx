@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
+
+import { createCheckHistory } from '@/services/storage/checkHistory';
 
 import { getRowLabels, openMyChecks, press, queuePendingCheck } from '../support/actions';
-import { SOUTH_GATE } from '../support/builders';
+import { buildCheck, EVENT, SOUTH_GATE } from '../support/builders';
 import { SECOND_MS, START_TIME } from '../support/clock';
 import { BAD_GATEWAY } from '../support/fakeApi/faults';
 import { launchApp, type App } from '../support/renderApp';
@@ -176,41 +179,56 @@ describe('without an answer from the server', () => {
 });
 
 describe('with 5,000 checks', () => {
-  async function openLongList() {
+  const checks = Array.from({ length: 5000 }, (_, index) =>
+    buildCheck({
+      scannedAt: new Date(Date.parse(START_TIME) - index * SECOND_MS).toISOString(),
+      attendeeName: `Attendee ${index}`,
+    }),
+  );
+
+  const getLoadedRows = () => screen.UNSAFE_getByType(FlatList).props.data;
+  const scrollToEnd = () => fireEvent(screen.getByText('Attendee 0'), 'endReached');
+
+  async function openServerList() {
     const app = await launchApp();
-    const requestCount = app.api.getRequests('/checks').length;
-    for (let index = 0; index < 5000; index += 1) {
-      const scannedAt = new Date(Date.parse(START_TIME) - index * SECOND_MS).toISOString();
-      app.api.addCheck({ scannedAt, attendeeName: `Attendee ${index}` });
-    }
+    for (const check of checks) app.api.addCheck(check);
     await openMyChecks(app);
-    const getCursors = () =>
-      app.api
-        .getRequests('/checks')
-        .slice(requestCount)
-        .map(({ query }) => query.cursor);
-    return { app, getCursors };
+    return app;
   }
 
-  it('requests only the first page', async () => {
-    const { getCursors } = await openLongList();
+  it('loads only the first page', async () => {
+    await openServerList();
 
-    expect(getCursors()).toEqual([undefined]);
+    expect(getLoadedRows()).toEqual(checks.slice(0, 100));
   });
 
-  it('renders only the rows near the top', async () => {
-    await openLongList();
+  it('adds the next page at the end of the list', async () => {
+    const app = await openServerList();
 
-    expect(screen.getByText('Attendee 0')).toBeOnTheScreen();
-    expect(getRowLabels().length).toBeLessThan(50);
-  });
-
-  it('requests the next page at the end of the list', async () => {
-    const { app, getCursors } = await openLongList();
-
-    fireEvent(screen.getByText('Attendee 0'), 'endReached');
+    scrollToEnd();
     await app.waitUntilIdle();
 
-    expect(getCursors()).toEqual([undefined, '100']);
+    expect(getLoadedRows()).toEqual(checks.slice(0, 200));
+  });
+
+  it('shows a spinner while the next page loads', async () => {
+    const app = await openServerList();
+    app.api.failNext('/checks', { delayMs: 3000 });
+
+    scrollToEnd();
+
+    expect(await waitUntil(() => screen.getByLabelText('Loading'))).toBeOnTheScreen();
+  });
+
+  it('renders only the top of a local history that has them all', async () => {
+    const app = await launchApp();
+    const history = createCheckHistory(app.device.storage.open().keyValue);
+    for (const check of checks) history.save(app.guard.user.id, check, EVENT.timezone);
+    await app.setOnline(false);
+
+    await openMyChecks(app);
+
+    expect(getLoadedRows()).toHaveLength(5000);
+    expect(getRowLabels().length).toBeLessThan(50);
   });
 });
