@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hash, parseOptions, verify } from '@node-rs/argon2';
-import pLimit from 'p-limit';
+import { limitCpuWork } from '../../cpu-budget.js';
 
 const MAX_MEMORY_KIB = 256 * 1024;
 const MAX_ITERATIONS = 10;
@@ -8,12 +8,9 @@ const MAX_LANES = 16;
 
 export const PASSWORD_HASH_REQUIREMENT = `Must be an argon2id hash in PHC format with m <= ${MAX_MEMORY_KIB}, t <= ${MAX_ITERATIONS} and p <= ${MAX_LANES}`;
 
-/** Hashing is CPU-bound; a burst of sign-ins must leave cores for scans. */
-const limitHashing = pLimit(2);
-
 /** The library's defaults are argon2id with OWASP's parameters: 19 MiB, 2 iterations, 1 lane. */
 export function hashPassword(password: string): Promise<string> {
-  return limitHashing(() => hash(password));
+  return limitCpuWork(() => hash(password));
 }
 
 const decoyHash = await hashPassword(randomUUID());
@@ -23,7 +20,7 @@ export function verifyPassword(
   passwordHash: string | null | undefined,
   password: string,
 ): Promise<boolean> {
-  return limitHashing(() => verify(passwordHash ?? decoyHash, password));
+  return limitCpuWork(() => verify(passwordHash ?? decoyHash, password));
 }
 
 /** The upper bounds keep one imported hash from exhausting memory at sign-in. */
