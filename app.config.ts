@@ -4,6 +4,8 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { darkColors, lightColors } from './constants/palette';
+import { LANGUAGES } from './constants/preferences';
+import { APP_NAME } from './constants/product';
 import { version } from './package.json';
 import { parseApiUrl } from './services/device/apiUrl';
 
@@ -13,7 +15,7 @@ const APPLICATION_ID = 'app.gatepost.scanner';
 const BUILD_NUMBER = 1;
 
 /** iOS shows this text in its permission prompt. Android uses its own wording. */
-const CAMERA_USAGE_DESCRIPTIONS = {
+const CAMERA_USAGE_DESCRIPTIONS: Record<(typeof LANGUAGES)[number], string> = {
   en: 'Gatepost uses the camera to scan the QR code on a pass. It takes no photos or videos.',
   es: 'Gatepost usa la cámara para escanear el código QR de un pase. No hace fotos ni vídeos.',
   de: 'Gatepost scannt mit der Kamera den QR-Code auf einem Pass. Es werden keine Fotos oder Videos aufgenommen.',
@@ -21,7 +23,7 @@ const CAMERA_USAGE_DESCRIPTIONS = {
 };
 
 const config: ExpoConfig = {
-  name: 'Gatepost',
+  name: APP_NAME,
   slug: 'gatepost',
   scheme: 'gatepost',
   version,
@@ -76,10 +78,7 @@ const config: ExpoConfig = {
         dark: { image: './assets/images/splash-icon.png', backgroundColor: darkColors.background },
       },
     ],
-    [
-      'expo-localization',
-      { supportedLocales: Object.keys(CAMERA_USAGE_DESCRIPTIONS), supportsRTL: false },
-    ],
+    ['expo-localization', { supportedLocales: [...LANGUAGES], supportsRTL: false }],
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },

@@ -37,3 +37,8 @@ export const textVariants = {
 } satisfies Record<string, TextSpecification>;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** Large text is set tighter than body text. */
+export function getLineHeight(fontSize: number): number {
+  return Math.round(fontSize * (fontSize >= 22 ? 1.2 : 1.35));
+}

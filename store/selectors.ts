@@ -10,6 +10,8 @@ export const selectShift = (state: RootState): ActiveShift | null => state.shift
 
 export const selectPreferences = (state: RootState): Preferences => state.preferences;
 
+export const selectIsVerifying = ({ scan }: RootState): boolean => scan.step.phase === 'verifying';
+
 export const selectIsResultOpen = ({ scan }: RootState): boolean =>
   scan.step.phase !== 'ready' && scan.step.phase !== 'verifying';
 

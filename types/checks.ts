@@ -12,7 +12,7 @@ export interface PendingCheck extends LocalCheck {
 }
 
 /** A confirmed check whose verdict the guard has not seen. */
-export interface UnseenCheck extends LocalCheck {
+interface UnseenCheck extends LocalCheck {
   checkedAt: string;
 }
 

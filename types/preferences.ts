@@ -1,7 +1,7 @@
 import type { LANGUAGES, THEMES } from '@/constants/preferences';
 
 export type Language = (typeof LANGUAGES)[number];
-export type ThemeName = (typeof THEMES)[number];
+type ThemeName = (typeof THEMES)[number];
 
 export interface Preferences {
   theme: ThemeName | 'system';

@@ -12,7 +12,7 @@ import type { CameraControls } from '@/hooks/scanner/useCameraControls';
 
 import { cameraPanelStyle } from './cameraPanel';
 
-export function ZoomButton({ camera }: { camera: CameraControls }): ReactElement {
+export function ZoomToggle({ camera }: { camera: CameraControls }): ReactElement {
   const { t } = useTranslator();
   const zoom = Math.round(camera.zoom * 10) / 10;
   return (
@@ -26,7 +26,7 @@ export function ZoomButton({ camera }: { camera: CameraControls }): ReactElement
   );
 }
 
-export function TorchButton({ camera }: { camera: CameraControls }): ReactElement {
+export function TorchToggle({ camera }: { camera: CameraControls }): ReactElement {
   const { colors } = useColorTheme();
   const { t } = useTranslator();
   const { hasTorch, isTorchOn, toggleTorch } = camera;

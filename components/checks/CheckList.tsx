@@ -22,7 +22,7 @@ export function CheckList({ shift }: { shift: ActiveShift }): ReactElement {
   const { t } = useTranslator();
   const [filter, setFilter] = useState<CheckFilter>('all');
   const checkRows = useCheckRows(shift, filter);
-  const { rows, isLocalOnly, isLoadingMore, loadMore } = checkRows;
+  const { rows, isLocalOnly, hasLocalChecks, isLoadingMore, loadMore } = checkRows;
 
   return (
     <FlatList
@@ -42,9 +42,7 @@ export function CheckList({ shift }: { shift: ActiveShift }): ReactElement {
         <View style={styles.header}>
           <TotalsTiles totals={shift.totals} />
           <FilterChips selectedFilter={filter} onSelect={setFilter} />
-          {rows.length > 0 && isLocalOnly && (
-            <Banner kind="offline" message={t('checks.offline')} />
-          )}
+          {hasLocalChecks && isLocalOnly && <Banner kind="offline" message={t('checks.offline')} />}
           {rows.length > 0 && <SectionLabel label={t('checks.today')} />}
         </View>
       }
@@ -64,7 +62,7 @@ function EmptyList({ checkRows, filter }: EmptyListProps): ReactElement {
   const { t } = useTranslator();
 
   if (checkRows.isLoading) return <Skeleton shape="row" itemCount={5} />;
-  if (checkRows.isLocalOnly) {
+  if (checkRows.isLocalOnly && !checkRows.hasLocalChecks) {
     return (
       <StatusMessage
         icon="wifi-off"

@@ -4,7 +4,7 @@ import { Portal } from 'react-native-paper';
 
 import { radius, spacing } from '@/constants/layout';
 import { FontScaleLimit } from '@/context/fontScale';
-import { useBottomPadding } from '@/hooks/ui/useContentStyle';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 
 import { Banner } from './Banner';
 

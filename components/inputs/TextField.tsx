@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from '@/components/primitives/Text';
 import { spacing } from '@/constants/layout';
+import { getLineHeight } from '@/constants/typography';
 import { useColorTheme } from '@/context/theme';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useTextStyle } from '@/hooks/ui/useTextStyle';
@@ -28,7 +29,7 @@ export function TextField({
   const { colors, isDark } = useColorTheme();
   const [isFocused, setIsFocused] = useState(false);
   const textStyle = useTextStyle(variant);
-  const labelHeight = useTextStyle('caption').fontSize * 1.35;
+  const labelHeight = getLineHeight(useTextStyle('caption').fontSize);
   useAnnouncement(errorMessage);
 
   const restingLabelColor = isFocused ? colors.accentText : colors.textMuted;
@@ -82,6 +83,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
+    // The label's colour shows the focus instead.
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

@@ -27,7 +27,7 @@ export function PickerList<Item>(props: PickerListProps<Item>): ReactElement {
   // A background refetch must not show the refresh indicator, so `isFetching` is not used.
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  function refresh(): void {
+  function refreshList(): void {
     setIsRefreshing(true);
     void query.refetch().finally(() => setIsRefreshing(false));
   }
@@ -58,7 +58,7 @@ export function PickerList<Item>(props: PickerListProps<Item>): ReactElement {
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
-          onRefresh={refresh}
+          onRefresh={refreshList}
           tintColor={colors.accentText}
           colors={[colors.accentText]}
           progressBackgroundColor={colors.surface}

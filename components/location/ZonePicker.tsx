@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +12,8 @@ import { spacing } from '@/constants/layout';
 import { useColorTheme } from '@/context/theme';
 import { useTranslator } from '@/context/translator';
 import { useZoneSelection } from '@/hooks/location/useZoneSelection';
-import { useBottomPadding } from '@/hooks/ui/useContentStyle';
+import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import { useAppSelector } from '@/store/hooks';
 import { selectShift } from '@/store/selectors';
 import type { ActiveShift } from '@/types/session';
@@ -24,9 +25,13 @@ export function ZonePicker({ event }: { event: ActiveShift['event'] }): ReactEle
   const { t } = useTranslator();
   const { zonesQuery, currentZoneId, openingZoneId, message, selectZone } = useZoneSelection(event);
   const hasShift = useAppSelector((state) => selectShift(state) !== null);
+  // Leaving now would let the zone change under a guard who is scanning again.
+  const isOpening = openingZoneId !== null;
+  useAndroidBack(null, isOpening);
 
   return (
-    <Screen>
+    <Screen isInert={isOpening}>
+      <Stack.Screen options={{ gestureEnabled: !isOpening }} />
       <ScreenHeader title={t('zones.title')} subtitle={event.name} />
       {/* Outside the list, so that it shows however far down the chosen zone is. */}
       {message && (
@@ -42,7 +47,7 @@ export function ZonePicker({ event }: { event: ActiveShift['event'] }): ReactEle
             zone={zone}
             isCurrent={zone.id === currentZoneId}
             isOpening={zone.id === openingZoneId}
-            isDisabled={openingZoneId !== null}
+            isDisabled={isOpening}
             onPress={() => selectZone(zone)}
           />
         )}

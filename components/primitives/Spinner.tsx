@@ -7,5 +7,10 @@ import { useTranslator } from '@/context/translator';
 export function Spinner({ color }: { color?: string }): ReactElement {
   const { colors } = useColorTheme();
   const { t } = useTranslator();
-  return <ActivityIndicator aria-label={t('common.loading')} color={color ?? colors.accentText} />;
+  return (
+    <ActivityIndicator
+      accessibilityLabel={t('common.loading')}
+      color={color ?? colors.accentText}
+    />
+  );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import type { TextVariant } from '@/constants/typography';
+import { getLineHeight, type TextVariant } from '@/constants/typography';
 import { useColorTheme } from '@/context/theme';
 import { useTextStyle } from '@/hooks/ui/useTextStyle';
 
@@ -41,8 +41,4 @@ export function Text({
       {...textProps}
     />
   );
-}
-
-function getLineHeight(fontSize: number): number {
-  return Math.round(fontSize * (fontSize >= 22 ? 1.2 : 1.35));
 }

@@ -15,7 +15,7 @@ import { formatPreviousAllow, formatVerdictAnnouncement } from '@/utils/verdictT
 import { AttendeeName } from './AttendeeName';
 import { AttendeePhoto } from './AttendeePhoto';
 import { ResultButton } from './ResultButton';
-import { ResultField } from './ResultField';
+import { ResultLayout } from './ResultLayout';
 import { ResultNotice } from './ResultNotice';
 import { ResultText } from './ResultText';
 import type { VerdictResultProps } from './types';
@@ -37,23 +37,23 @@ export function AllowResult({ response, timezone, onClose }: VerdictResultProps)
   useAndroidBack(onClose);
   useAnnouncement(formatVerdictAnnouncement(response, timezone, translator));
 
+  const pressProps = {
+    delayLongPress: HOLD_DELAY_MS,
+    onPress: onClose,
+    onPressIn: () => setTouch('pressed'),
+    onLongPress: () => setTouch('held'),
+    onPressOut: () => setTouch('none'),
+  };
+
   return (
-    <Pressable
-      accessible={false}
-      delayLongPress={HOLD_DELAY_MS}
-      onPress={onClose}
-      onPressIn={() => setTouch('pressed')}
-      onLongPress={() => setTouch('held')}
-      onPressOut={() => setTouch('none')}
-      style={StyleSheet.absoluteFill}
-    >
-      <ResultField
+    <Pressable accessible={false} {...pressProps} style={StyleSheet.absoluteFill}>
+      <ResultLayout
         kind="allow"
         buttons={
           <ResultButton
             label={t(touch === 'held' ? 'result.paused' : 'result.nextScan')}
             colorPair={resultColors.allowButtonElapsed}
-            onPress={onClose}
+            {...pressProps}
           >
             <Animated.View style={[StyleSheet.absoluteFill, styles.countdownBar, barStyle]} />
           </ResultButton>
@@ -75,7 +75,7 @@ export function AllowResult({ response, timezone, onClose }: VerdictResultProps)
             <AttendeeName
               name={response.attendeeName}
               color={color}
-              isCrowded={previousAllow !== null}
+              hasReducedHeight={previousAllow !== null}
             />
           )}
           {response.category && (
@@ -98,7 +98,7 @@ export function AllowResult({ response, timezone, onClose }: VerdictResultProps)
             detail={previousAllow}
           />
         )}
-      </ResultField>
+      </ResultLayout>
     </Pressable>
   );
 }

@@ -11,13 +11,13 @@ interface AttendeeNameProps {
   name: string;
   color: string;
   /** Whether a notice or a reason takes part of the room. */
-  isCrowded: boolean;
+  hasReducedHeight: boolean;
 }
 
-export function AttendeeName({ name, color, isCrowded }: AttendeeNameProps): ReactElement {
+export function AttendeeName({ name, color, hasReducedHeight }: AttendeeNameProps): ReactElement {
   const { isCompact } = useLayoutSize();
   const isLarge = name.length <= LARGE_LINE_LENGTH * (isCompact ? 1 : 2);
-  const compactLineCount = isCrowded ? 3 : 5;
+  const compactLineCount = hasReducedHeight ? 3 : 5;
 
   return (
     <ResultText

@@ -17,7 +17,7 @@ import {
 
 import { AttendeeName } from './AttendeeName';
 import { ResultButton } from './ResultButton';
-import { ResultField } from './ResultField';
+import { ResultLayout } from './ResultLayout';
 import { ResultText } from './ResultText';
 import type { VerdictResultProps } from './types';
 
@@ -35,7 +35,7 @@ export function DenyResult({ response, timezone, onClose }: VerdictResultProps):
   useAnnouncement(formatVerdictAnnouncement(response, timezone, translator));
 
   return (
-    <ResultField
+    <ResultLayout
       kind="deny"
       buttons={
         <View style={!isTappable && styles.inert}>
@@ -57,14 +57,14 @@ export function DenyResult({ response, timezone, onClose }: VerdictResultProps):
         {validFromDate && <ResultText color={cardColors.text}>{validFromDate}</ResultText>}
       </View>
       {response.attendeeName && (
-        <View style={[styles.attendee, !isCompact && styles.spaciousAttendee]}>
-          <AttendeeName name={response.attendeeName} color={color} isCrowded />
+        <View style={[styles.attendee, !isCompact && styles.regularAttendee]}>
+          <AttendeeName name={response.attendeeName} color={color} hasReducedHeight />
           <ResultText color={color} numberOfLines={1}>
             {response.category}
           </ResultText>
         </View>
       )}
-    </ResultField>
+    </ResultLayout>
   );
 }
 
@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   compactCard: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
   attendee: { flexShrink: 1, gap: spacing.xs, overflow: 'hidden' },
   inert: { pointerEvents: 'box-only' },
-  spaciousAttendee: { paddingTop: spacing.md },
+  regularAttendee: { paddingTop: spacing.md },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type PressableProps } from 'react-native';
 
 import { Touchable } from '@/components/primitives/Touchable';
 import { controlSize, radius, spacing } from '@/constants/layout';
@@ -7,10 +7,9 @@ import type { ColorPair } from '@/constants/palette';
 
 import { ResultText } from './ResultText';
 
-interface ResultButtonProps {
+interface ResultButtonProps extends Omit<PressableProps, 'style'> {
   label: string;
   colorPair: ColorPair;
-  onPress(): void;
   isOutlined?: boolean;
   isBusy?: boolean;
   /** Drawn before the label: an icon, a spinner or the countdown bar. */
@@ -18,11 +17,11 @@ interface ResultButtonProps {
 }
 
 export function ResultButton(props: ResultButtonProps): ReactElement {
-  const { label, colorPair, onPress, isOutlined, isBusy, children } = props;
+  const { label, colorPair, isOutlined, isBusy, children, ...pressProps } = props;
   return (
     <Touchable
       label={label}
-      onPress={onPress}
+      {...pressProps}
       disabled={isBusy}
       aria-busy={isBusy}
       style={[

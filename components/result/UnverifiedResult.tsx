@@ -11,7 +11,7 @@ import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 import { ResultButton } from './ResultButton';
-import { ResultField } from './ResultField';
+import { ResultLayout } from './ResultLayout';
 import { ResultText } from './ResultText';
 
 const color = resultColors.unverified.text;
@@ -32,7 +32,7 @@ export function UnverifiedResult(props: UnverifiedResultProps): ReactElement {
   useAnnouncement(isRetrying ? t('result.retrying') : title);
 
   return (
-    <ResultField
+    <ResultLayout
       kind="unverified"
       buttons={
         <>
@@ -64,7 +64,7 @@ export function UnverifiedResult(props: UnverifiedResultProps): ReactElement {
         </ResultText>
         <ResultText color={color}>{t('result.noVerdict')}</ResultText>
       </View>
-    </ResultField>
+    </ResultLayout>
   );
 }
 

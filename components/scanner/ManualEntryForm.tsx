@@ -11,7 +11,7 @@ import { spacing } from '@/constants/layout';
 import { useColorTheme } from '@/context/theme';
 import { useTranslator } from '@/context/translator';
 import { useManualEntryForm } from '@/hooks/scanner/useManualEntryForm';
-import { useBottomPadding } from '@/hooks/ui/useContentStyle';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 
 export function ManualEntryForm(): ReactElement {
   const { colors } = useColorTheme();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TorchButton, ZoomButton } from '@/components/camera/CameraButtons';
+import { TorchToggle, ZoomToggle } from '@/components/camera/CameraButtons';
 import { CameraProblem } from '@/components/camera/CameraProblem';
 import { Viewfinder } from '@/components/camera/Viewfinder';
 import { spacing } from '@/constants/layout';
@@ -10,6 +10,7 @@ import type { CameraControls } from '@/hooks/scanner/useCameraControls';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useAppSelector } from '@/store/hooks';
+import { selectIsVerifying } from '@/store/selectors';
 
 import { ScanStatusPill } from './ScanStatusPill';
 import { SyncStatusPill } from './SyncStatusPill';
@@ -19,7 +20,7 @@ export function ScanArea({ camera }: { camera: CameraControls }): ReactElement {
   const { t } = useTranslator();
   const { isCompact } = useLayoutSize();
   const [{ isHardwareScannerEnabled }] = usePreferences();
-  const isVerifying = useAppSelector((state) => state.scan.step.phase === 'verifying');
+  const isVerifying = useAppSelector(selectIsVerifying);
 
   if (camera.problem) {
     return (
@@ -45,9 +46,9 @@ export function ScanArea({ camera }: { camera: CameraControls }): ReactElement {
       <Viewfinder isReading={isVerifying} />
       {!isCompact && <View style={styles.statusSlot}>{statusPill}</View>}
       <View style={styles.controls}>
-        <ZoomButton camera={camera} />
+        <ZoomToggle camera={camera} />
         {isCompact && statusPill}
-        <TorchButton camera={camera} />
+        <TorchToggle camera={camera} />
       </View>
     </View>
   );

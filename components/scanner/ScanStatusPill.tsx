@@ -5,14 +5,14 @@ import { cameraColors, resultColors } from '@/constants/palette';
 import { useTranslator } from '@/context/translator';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useAppSelector } from '@/store/hooks';
-import { selectIsResultOpen } from '@/store/selectors';
+import { selectIsResultOpen, selectIsVerifying } from '@/store/selectors';
 
 import { Pill } from './Pill';
 
 /** Shows a hint about the last read, the verification in progress, or else `idleLabel`. */
 export function ScanStatusPill({ idleLabel }: { idleLabel: string | null }): ReactElement | null {
   const { t } = useTranslator();
-  const isVerifying = useAppSelector((state) => state.scan.step.phase === 'verifying');
+  const isVerifying = useAppSelector(selectIsVerifying);
   const hint = useAppSelector((state) => (selectIsResultOpen(state) ? null : state.scan.hint));
   const hintLabel = hint && t(`scanner.${hint}`);
   useAnnouncement(hintLabel);

@@ -11,12 +11,13 @@ import { darkColors } from '@/constants/palette';
 import { FontScaleLimit } from '@/context/fontScale';
 import { ColorThemeProvider } from '@/context/theme';
 import { useTranslator } from '@/context/translator';
+import { useIsScreenVisible } from '@/hooks/app/useIsScreenVisible';
 import { useTotalsPolling } from '@/hooks/checks/useTotalsPolling';
 import { useCameraControls } from '@/hooks/scanner/useCameraControls';
 import { useKeepAwake } from '@/hooks/scanner/useKeepAwake';
-import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
+import { useVerdictVisibility } from '@/hooks/scanner/useVerdictVisibility';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
-import { useBottomPadding } from '@/hooks/ui/useContentStyle';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { useTapDelay } from '@/hooks/ui/useTapDelay';
 import { usePreferences } from '@/hooks/usePreferences';
@@ -34,6 +35,7 @@ export function Scanner({ shift }: { shift: ActiveShift }): ReactElement {
   const { t } = useTranslator();
   const camera = useCameraControls();
   const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const { isCompact } = useLayoutSize();
   const [{ isHardwareScannerEnabled }] = usePreferences();
   const isReady = useAppSelector((state) => state.scan.step.phase === 'ready');
@@ -42,12 +44,13 @@ export function Scanner({ shift }: { shift: ActiveShift }): ReactElement {
   const isTappable = useTapDelay(isReady);
   const paddingTop = useSafeAreaInsets().top + spacing.md;
   const paddingBottom = useBottomPadding();
-  // Back would leave the app before the verdict shows. An open Result handles it itself.
-  useAndroidBack(null, !isReady && !isResultOpen);
+  useVerdictVisibility();
   useKeepAwake();
   useTotalsPolling(shift);
   // The totals are spoken after the Result closes, so that they do not interrupt the verdict.
-  useAnnouncement(isReady && isFocused ? t('scanner.totals', shift.totals) : null);
+  useAnnouncement(isReady && isVisible ? t('scanner.totals', shift.totals) : null, {
+    isQueued: true,
+  });
 
   return (
     <ColorThemeProvider preference="dark">
@@ -67,7 +70,7 @@ export function Scanner({ shift }: { shift: ActiveShift }): ReactElement {
           </FontScaleLimit>
         </View>
         {isResultOpen && <ResultOverlay timezone={shift.event.timezone} />}
-        {isHardwareScannerEnabled && isFocused && <HardwareScannerInput />}
+        {isHardwareScannerEnabled && isVisible && <HardwareScannerInput />}
       </View>
     </ColorThemeProvider>
   );

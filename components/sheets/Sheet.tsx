@@ -13,7 +13,7 @@ import { useColorTheme } from '@/context/theme';
 import { useTranslator } from '@/context/translator';
 import { useAndroidBack } from '@/hooks/ui/useAndroidBack';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
-import { useBottomPadding } from '@/hooks/ui/useContentStyle';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 
 const MAX_HEIGHT_FRACTION = 0.88;
 

@@ -16,9 +16,9 @@ export function Brand(): ReactElement {
   const markSize = isCompact ? 56 : 88;
 
   return (
-    <View style={[styles.brand, !isCompact && styles.spaciousBrand]}>
+    <View style={[styles.brand, !isCompact && styles.regularBrand]}>
       <Image
-        aria-hidden
+        accessible={false}
         source={require('@/assets/images/mark.svg')}
         cachePolicy="none"
         style={[styles.mark, { width: markSize, height: markSize }]}
@@ -35,6 +35,6 @@ export function Brand(): ReactElement {
 
 const styles = StyleSheet.create({
   brand: { gap: spacing.xs },
-  spaciousBrand: { paddingTop: spacing.xxl, paddingBottom: spacing.xl },
+  regularBrand: { paddingTop: spacing.xxl, paddingBottom: spacing.xl },
   mark: { alignSelf: 'center', marginBottom: spacing.sm },
 });

@@ -1,18 +1,34 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/buttons/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { CodeField } from '@/components/inputs/CodeField';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { Text } from '@/components/primitives/Text';
+import { spacing } from '@/constants/layout';
+import { useColorTheme } from '@/context/theme';
 import { useTranslator } from '@/context/translator';
 import { useCodeEntry, type CodeEntry } from '@/hooks/session/useCodeEntry';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 export function CodeForm({ email }: { email: string }): ReactElement {
   const { t } = useTranslator();
+  const { colors } = useColorTheme();
+  const { hasLargeText } = useLayoutSize();
   const entry = useCodeEntry(email);
 
+  // In large text these would push the field under the keyboard, so they follow it.
+  const instructions = (
+    <Text color={colors.textMuted} style={styles.instructions}>
+      {t('code.sentTo')} <Text variant="bodyStrong">{email}</Text>. {t('code.onlyOnce')}
+    </Text>
+  );
+
   return (
-    <>
+    <ScrollContent>
+      {!hasLargeText && instructions}
       <CodeField
         value={entry.code}
         hasError={entry.errorMessage !== null}
@@ -22,7 +38,8 @@ export function CodeForm({ email }: { email: string }): ReactElement {
       {entry.errorMessage && <Banner kind="error" message={entry.errorMessage} />}
       {entry.isResent && <Banner kind="success" message={t('code.resent')} />}
       <CodeAction entry={entry} />
-    </>
+      {hasLargeText && instructions}
+    </ScrollContent>
   );
 }
 
@@ -54,3 +71,7 @@ function CodeAction({ entry }: { entry: CodeEntry }): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  instructions: { paddingHorizontal: spacing.xs, paddingBottom: spacing.lg },
+});

@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { SERVER_DIRECTORY } from './paths';
 import { SetupError } from './setup-error';
 
-export interface ApiServerSettings {
+interface ApiServerSettings {
   port: number;
   publicUrl: string;
   databaseUrl: string;

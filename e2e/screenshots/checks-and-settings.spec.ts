@@ -10,15 +10,15 @@ test.beforeEach(({ driver, event, guard, sample }) =>
 
 test('no checks', async ({ driver, network }) => {
   network.hold('/checks');
-  await driver.press('checks.title');
-  await driver.capture('checks-skeleton', driver.getField('common.loading'));
-  await driver.capture('checks-error', driver.getText('checks.loadFailed'));
+  await driver.pressControl('checks.title');
+  await driver.captureState('checks-skeleton', driver.getField('common.loading'));
+  await driver.captureState('checks-error', driver.getText('checks.loadFailed'));
   network.restore();
 
-  await driver.press('common.tryAgain');
-  await driver.capture('checks-empty', driver.getText('checks.empty.all'));
-  await driver.press('checks.filters.DENY');
-  await driver.capture('checks-empty-filter', driver.getText('checks.empty.DENY'));
+  await driver.pressControl('common.tryAgain');
+  await driver.captureState('checks-empty', driver.getText('checks.empty.all'));
+  await driver.pressControl('checks.filters.DENY');
+  await driver.captureState('checks-empty-filter', driver.getText('checks.empty.DENY'));
 });
 
 test('checks', async ({ app, driver, event, network, page, sample }) => {
@@ -28,27 +28,27 @@ test('checks', async ({ app, driver, event, network, page, sample }) => {
   }
   for (const pass of passes) {
     await driver.scanPass(pass);
-    await driver.press('result.nextScan');
+    await driver.pressControl('result.nextScan');
   }
 
   const today = driver.getText('checks.today');
-  await driver.press('checks.title');
-  await driver.capture('checks-list', today);
+  await driver.pressControl('checks.title');
+  await driver.captureState('checks-list', today);
   await today.hover();
   await page.mouse.wheel(0, 450);
-  await driver.capture('checks-list-scrolled', today);
+  await driver.captureState('checks-list-scrolled', today);
   for (const filter of ['ALLOW', 'DENY'] as const) {
-    await driver.press(`checks.filters.${filter}`);
-    await driver.capture(`checks-filter-${filter.toLowerCase()}`, today);
+    await driver.pressControl(`checks.filters.${filter}`);
+    await driver.captureState(`checks-filter-${filter.toLowerCase()}`, today);
   }
-  await driver.press('common.back');
+  await driver.pressControl('common.back');
 
   network.refuse();
   await driver.scanPass(await event.addPass());
-  await driver.press('result.backToScanner');
-  await driver.press('checks.title');
-  await driver.capture('checks-offline-pending', driver.getText('checks.offline'));
-  await driver.press('common.back');
+  await driver.pressControl('result.backToScanner');
+  await driver.pressControl('checks.title');
+  await driver.captureState('checks-offline-pending', driver.getText('checks.offline'));
+  await driver.pressControl('common.back');
   network.restore();
 
   // A stadium's totals and a further page, without the scans that they would take.
@@ -60,40 +60,43 @@ test('checks', async ({ app, driver, event, network, page, sample }) => {
     const checks = [...body.checks, ...copies];
     await route.fulfill({ json: { checks, totals, nextCursor: 'next' } });
   });
-  await driver.press('checks.title');
+  await driver.pressControl('checks.title');
   const total = app.getText(driver.translator.formatCount(48_216));
-  await driver.capture('checks-large-totals', total);
+  await driver.captureState('checks-large-totals', total);
   await today.hover();
   await page.mouse.wheel(0, 5000);
-  await driver.capture('checks-loading-more', driver.getField('common.loading'));
-  await driver.press('common.back');
-  await driver.capture('scanner-large-totals', total);
+  await driver.captureState('checks-loading-more', driver.getField('common.loading'));
+  await driver.pressControl('common.back');
+  await driver.captureState('scanner-large-totals', total);
 });
 
 test('settings', async ({ driver, event, network }) => {
-  await driver.press('settings.title');
-  await driver.capture('settings', driver.getText('settings.sounds'));
+  await driver.pressControl('settings.title');
+  await driver.captureState('settings', driver.getText('settings.sounds'));
 
-  await driver.pressNamed(driver.translator.t('settings.theme'));
+  await driver.pressButtonNamed(driver.translator.t('settings.theme'));
   await driver.captureSheet('settings-theme-sheet', driver.getText('settings.themes.dark'));
-  await driver.press('settings.system');
+  await driver.pressControl('settings.system');
 
-  await driver.pressNamed(driver.translator.t('settings.language'));
+  await driver.pressButtonNamed(driver.translator.t('settings.language'));
   await driver.captureSheet('settings-language-sheet', driver.getField('settings.system'));
-  await driver.press('settings.system');
+  await driver.pressControl('settings.system');
 
-  await driver.press('signOut.submit');
+  await driver.pressControl('signOut.submit');
   await driver.captureSheet('settings-sign-out', driver.getText('signOut.title'));
-  await driver.press('signOut.cancel');
+  await driver.pressControl('signOut.cancel');
 
-  await driver.press('settings.hardwareScanner');
-  await driver.capture('settings-hardware-scanner', driver.getText('settings.hardwareScannerHelp'));
-  await driver.press('common.back');
+  await driver.pressControl('settings.hardwareScanner');
+  await driver.captureState(
+    'settings-hardware-scanner',
+    driver.getText('settings.hardwareScannerHelp'),
+  );
+  await driver.pressControl('common.back');
 
   network.refuse();
   await driver.scanPass(await event.addPass());
-  await driver.press('result.backToScanner');
-  await driver.press('settings.title');
-  await driver.press('signOut.submit');
+  await driver.pressControl('result.backToScanner');
+  await driver.pressControl('settings.title');
+  await driver.pressControl('signOut.submit');
   await driver.captureSheet('settings-sign-out-pending', driver.getText('signOut.submitAndDelete'));
 });

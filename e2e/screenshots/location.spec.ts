@@ -18,20 +18,20 @@ test('event picker', async ({ app, driver, guard, network, platform, sample }) =
 
   network.hold('/events');
   await driver.signIn(guard);
-  await driver.capture('events-skeleton', driver.getField('common.loading'));
-  await driver.capture('events-error', driver.getText('events.loadFailed'));
+  await driver.captureState('events-skeleton', driver.getField('common.loading'));
+  await driver.captureState('events-error', driver.getText('events.loadFailed'));
   network.restore();
 
-  await driver.press('common.tryAgain');
-  await driver.capture('events-list', app.getText(sample.eventName));
+  await driver.pressControl('common.tryAgain');
+  await driver.captureState('events-list', app.getText(sample.eventName));
 
-  await driver.pressNamed('City Marathon');
-  await driver.capture('zones-empty', driver.getText('zones.empty'));
+  await driver.pressButtonNamed('City Marathon');
+  await driver.captureState('zones-empty', driver.getText('zones.empty'));
 });
 
 test('no events', async ({ driver, platform }) => {
   await driver.signIn(await createGuard(platform));
-  await driver.capture('events-empty', driver.getText('events.empty'));
+  await driver.captureState('events-empty', driver.getText('events.empty'));
 });
 
 test('zone picker', async ({ app, driver, event, guard, network, sample }) => {
@@ -39,25 +39,25 @@ test('zone picker', async ({ app, driver, event, guard, network, sample }) => {
   await driver.signIn(guard);
 
   network.hold(`/events/${event.id}`);
-  await driver.pressNamed(event.name);
-  await driver.capture('zones-skeleton', driver.getField('common.loading'));
+  await driver.pressButtonNamed(event.name);
+  await driver.captureState('zones-skeleton', driver.getField('common.loading'));
   network.restore();
-  await driver.capture('zones-list', app.getText(firstZone.name));
+  await driver.captureState('zones-list', app.getText(firstZone.name));
 
   network.hold('/shifts');
-  await driver.pressNamed(firstZone.name);
-  await driver.capture('zones-opening', driver.getField('common.loading'));
-  await driver.capture('zones-open-failed', driver.getText('zones.openFailed'));
+  await driver.pressButtonNamed(firstZone.name);
+  await driver.captureState('zones-opening', driver.getField('common.loading'));
+  await driver.captureState('zones-open-failed', driver.getText('zones.openFailed'));
   network.restore();
 
-  await driver.pressNamed(firstZone.name);
-  await driver.press('scanner.changeLocation');
-  await driver.capture('zones-current', driver.getText('zones.current'));
-  await driver.press('common.back');
+  await driver.pressButtonNamed(firstZone.name);
+  await driver.pressControl('scanner.changeLocation');
+  await driver.captureState('zones-current', driver.getText('zones.current'));
+  await driver.pressControl('common.back');
 
   await event.assignGuard(guard, [secondZone.id]);
   await app.presentPass(await event.addPass());
-  await driver.capture(
+  await driver.captureState(
     'zones-after-403',
     driver.getText('zones.accessRemoved', { zone: firstZone.name }),
   );
@@ -66,14 +66,17 @@ test('zone picker', async ({ app, driver, event, guard, network, sample }) => {
 test('camera permission', async ({ app, driver, event, guard, sample }) => {
   await driver.signIn(guard);
   await app.setCameraScene({ permission: 'undetermined' });
-  await driver.pressNamed(event.name);
-  await driver.pressNamed(sample.zones[0].name);
-  await driver.capture(
+  await driver.pressButtonNamed(event.name);
+  await driver.pressButtonNamed(sample.zones[0].name);
+  await driver.captureState(
     'camera-permission-request',
     driver.getText('camera.permissionUndetermined.title'),
   );
 
   await app.setCameraScene({ permission: 'denied' });
-  await driver.press('camera.permissionUndetermined.action');
-  await driver.capture('camera-permission-denied', driver.getText('camera.permissionDenied.title'));
+  await driver.pressControl('camera.permissionUndetermined.action');
+  await driver.captureState(
+    'camera-permission-denied',
+    driver.getText('camera.permissionDenied.title'),
+  );
 });

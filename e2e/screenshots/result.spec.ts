@@ -15,30 +15,30 @@ test('allow', async ({ driver, event, network, page, sample }) => {
   const firstPass = await addPass(firstName);
 
   await driver.scanPass(firstPass);
-  await driver.capture('result-allow', page.getByAltText(driver.translator.t('result.photo')));
-  await driver.press('result.nextScan');
+  await driver.captureState('result-allow', page.getByAltText(driver.translator.t('result.photo')));
+  await driver.pressControl('result.nextScan');
 
   await driver.scanPass(await addPass(secondName, { photoUrl: null }));
-  await driver.capture('result-allow-no-photo', driver.getText('result.noPhoto'));
-  await driver.press('result.nextScan');
+  await driver.captureState('result-allow-no-photo', driver.getText('result.noPhoto'));
+  await driver.pressControl('result.nextScan');
 
   network.hold('/photos');
   await driver.scanPass(await addPass(thirdName));
   await page.mouse.move(150, 200);
   await page.mouse.down();
-  await driver.capture('result-allow-paused-photo-loading', driver.getText('result.paused'));
+  await driver.captureState('result-allow-paused-photo-loading', driver.getText('result.paused'));
   await page.mouse.up();
-  await driver.press('result.nextScan');
+  await driver.pressControl('result.nextScan');
   network.restore();
 
   network.refuse('/photos');
   await driver.scanPass(await addPass(fourthName));
-  await driver.capture('result-allow-photo-failed', driver.getText('result.photoFailed'));
-  await driver.press('result.nextScan');
+  await driver.captureState('result-allow-photo-failed', driver.getText('result.photoFailed'));
+  await driver.pressControl('result.nextScan');
   network.restore();
 
   await driver.scanPass(firstPass);
-  await driver.capture('result-allow-repeat-entry', driver.getText('result.repeatEntry'));
+  await driver.captureState('result-allow-repeat-entry', driver.getText('result.repeatEntry'));
 });
 
 test('deny', async ({ driver, event, platform, sample }) => {
@@ -58,32 +58,32 @@ test('deny', async ({ driver, event, platform, sample }) => {
   };
   for (const [state, pass] of Object.entries(passesByState)) {
     await driver.scanPass(pass);
-    await driver.capture(`result-deny-${state}`, driver.getText('verdicts.DENY'));
-    await driver.press('result.nextScan');
+    await driver.captureState(`result-deny-${state}`, driver.getText('verdicts.DENY'));
+    await driver.pressControl('result.nextScan');
   }
 });
 
 test('cannot verify', async ({ driver, event, network }) => {
   network.refuse();
   await driver.scanPass(await event.addPass());
-  await driver.capture('result-cannot-verify', driver.getText('result.cannotVerify'));
+  await driver.captureState('result-cannot-verify', driver.getText('result.cannotVerify'));
 
   network.hold();
-  await driver.press('result.retry');
-  await driver.capture('result-retrying', driver.getText('result.retrying'));
+  await driver.pressControl('result.retry');
+  await driver.captureState('result-retrying', driver.getText('result.retrying'));
 });
 
 test('hardware read under a Result', async ({ driver, event, page, sample }) => {
-  await driver.press('settings.title');
-  await driver.press('settings.hardwareScanner');
-  await driver.press('common.back');
+  await driver.pressControl('settings.title');
+  await driver.pressControl('settings.hardwareScanner');
+  await driver.pressControl('common.back');
   await expect(driver.getField('scanner.hardwareInput')).toBeFocused();
-  await driver.capture('scanner-hardware', driver.getText('scanner.hardwareReady'));
+  await driver.captureState('scanner-hardware', driver.getText('scanner.hardwareReady'));
 
   const [attendeeName] = sample.attendeeNames;
   const { token } = await event.addPass({ ...sample.pass, attendeeName, zoneIds: [] });
   await page.keyboard.type(`${token}\n`);
   await expect(driver.getText('verdicts.DENY')).toBeVisible();
   await page.keyboard.type('NEXT-PASS\n');
-  await driver.capture('result-deny-scan-again', driver.getText('scanner.scanAgain'));
+  await driver.captureState('result-deny-scan-again', driver.getText('scanner.scanAgain'));
 });

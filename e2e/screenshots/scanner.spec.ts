@@ -6,32 +6,32 @@ test.beforeEach(({ driver, event, guard, sample }) =>
 
 test('scanning', async ({ app, driver, event, network, page }) => {
   const pass = await event.addPass();
-  await driver.capture('scanner-ready', driver.getText('scanner.ready'));
+  await driver.captureState('scanner-ready', driver.getText('scanner.ready'));
 
   await app.setCameraScene({ codes: [pass.token, 'ANOTHER-PASS'] });
-  await driver.capture('scanner-multiple-codes', driver.getText('scanner.multipleCodes'));
+  await driver.captureState('scanner-multiple-codes', driver.getText('scanner.multipleCodes'));
 
   network.hold('/verify');
   await app.presentPass(pass);
-  await driver.capture('scanner-verifying', driver.getText('scanner.verifying'));
+  await driver.captureState('scanner-verifying', driver.getText('scanner.verifying'));
   network.restore();
 
-  await driver.press('result.nextScan');
-  await driver.capture('scanner-duplicate-read', driver.getText('scanner.duplicateRead'));
+  await driver.pressControl('result.nextScan');
+  await driver.captureState('scanner-duplicate-read', driver.getText('scanner.duplicateRead'));
   await app.removePass();
 
-  await driver.press('scanner.torch');
-  await driver.pressNamed(driver.translator.t('scanner.zoom', { zoom: 1 }));
+  await driver.pressControl('scanner.torch');
+  await driver.pressButtonNamed(driver.translator.t('scanner.zoom', { zoom: 1 }));
   network.refuse();
   await driver.scanPass(await event.addPass());
-  await driver.press('result.backToScanner');
-  await driver.capture(
+  await driver.pressControl('result.backToScanner');
+  await driver.captureState(
     'scanner-pending-torch-zoom',
     driver.getText('scanner.pendingCount', { count: 1 }),
   );
 
   await page.context().setOffline(true);
-  await driver.capture(
+  await driver.captureState(
     'scanner-offline',
     driver.getText('scanner.offlinePendingCount', { count: 1 }),
   );
@@ -42,36 +42,36 @@ test('refused check', async ({ app, driver, event }) => {
   await app.presentPass(await event.addPass());
   await expect(driver.getText('scanner.scanAgain')).toBeVisible();
   await app.removePass();
-  await driver.capture('scanner-scan-again', driver.getText('scanner.scanAgain'));
+  await driver.captureState('scanner-scan-again', driver.getText('scanner.scanAgain'));
 });
 
 test('camera problems', async ({ app, driver, consoleProblems }) => {
   await app.setCameraScene({ status: 'error' });
-  await driver.capture('camera-error', driver.getText('camera.failed.title'));
+  await driver.captureState('camera-error', driver.getText('camera.failed.title'));
   expect(consoleProblems.splice(0).join()).toContain('The camera failed');
 
   await app.setCameraScene({ status: 'starting' });
-  await driver.press('camera.failed.action');
-  await driver.capture('camera-starting', driver.getText('scanner.starting'));
+  await driver.pressControl('camera.failed.action');
+  await driver.captureState('camera-starting', driver.getText('scanner.starting'));
 
   await app.setCameraScene({ status: 'unavailable' });
-  await driver.capture('camera-unavailable', driver.getText('camera.unavailable.title'));
+  await driver.captureState('camera-unavailable', driver.getText('camera.unavailable.title'));
 });
 
 test('manual entry', async ({ driver, page, viewport }) => {
-  await driver.press('manualEntry.title');
+  await driver.pressControl('manualEntry.title');
   const field = driver.getField('manualEntry.field');
-  await driver.capture('manual-entry-empty', field);
+  await driver.captureState('manual-entry-empty', field);
 
   await field.fill('HLF 7');
-  await driver.press('manualEntry.submit');
-  await driver.capture('manual-entry-invalid', driver.getText('manualEntry.invalid'));
+  await driver.pressControl('manualEntry.submit');
+  await driver.captureState('manual-entry-invalid', driver.getText('manualEntry.invalid'));
 
   await field.fill('HLF-7K2M-94QX');
-  await driver.capture('manual-entry-valid', driver.getText('manualEntry.rule'));
+  await driver.captureState('manual-entry-valid', driver.getText('manualEntry.rule'));
 
   // A browser shows no keyboard, so the window shrinks by the height of one.
   if (viewport)
     await page.setViewportSize({ ...viewport, height: Math.round(viewport.height * 0.6) });
-  await driver.capture('manual-entry-keyboard', field);
+  await driver.captureState('manual-entry-keyboard', field);
 });

@@ -27,16 +27,16 @@ export class ScreenDriver {
     return this.app.getField(this.translator.t(key)).last();
   }
 
-  press(key: MessageKey): Promise<void> {
+  pressControl(key: MessageKey): Promise<void> {
     return this.getField(key).click();
   }
 
-  pressNamed(name: string): Promise<void> {
+  pressButtonNamed(name: string): Promise<void> {
     return this.app.page.getByRole('button', { name }).first().click();
   }
 
   /** Writes a screenshot of the state that `subject` identifies, once transitions have ended. */
-  async capture(name: string, subject: Locator, settleMs = TRANSITION_MS * 2): Promise<void> {
+  async captureState(name: string, subject: Locator, settleMs = TRANSITION_MS * 2): Promise<void> {
     await expect(subject).toBeVisible();
     await this.app.page.waitForTimeout(settleMs);
     await this.app.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`) });
@@ -45,13 +45,13 @@ export class ScreenDriver {
 
   /** A sheet's spring takes longer than other transitions. */
   captureSheet(name: string, subject: Locator): Promise<void> {
-    return this.capture(name, subject, TRANSITION_MS * 6);
+    return this.captureState(name, subject, TRANSITION_MS * 6);
   }
 
   async submitCredentials({ email, password }: Guard): Promise<void> {
     await this.getField('signIn.email').fill(email);
     await this.getField('signIn.password').fill(password);
-    await this.press('signIn.submit');
+    await this.pressControl('signIn.submit');
   }
 
   async getMailedCode({ email }: Guard): Promise<string> {
@@ -70,8 +70,8 @@ export class ScreenDriver {
 
   async startShift(guard: Guard, eventName: string, zoneName: string): Promise<void> {
     await this.signIn(guard);
-    await this.pressNamed(eventName);
-    await this.pressNamed(zoneName);
+    await this.pressButtonNamed(eventName);
+    await this.pressButtonNamed(zoneName);
     await expect(this.getText('scanner.ready')).toBeVisible();
   }
 

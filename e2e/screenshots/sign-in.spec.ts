@@ -4,7 +4,7 @@ import { expect, test } from './fixtures';
 
 test('launch', async ({ app, driver, page, consoleProblems }) => {
   await page.goto('/no-such-screen');
-  await driver.capture('launch-unknown-link', driver.getText('notFound.title'));
+  await driver.captureState('launch-unknown-link', driver.getText('notFound.title'));
 
   await page.addInitScript(() => {
     Storage.prototype.getItem = () => {
@@ -12,39 +12,42 @@ test('launch', async ({ app, driver, page, consoleProblems }) => {
     };
   });
   await app.launch();
-  await driver.capture('launch-crash', driver.getText('crash.title'));
+  await driver.captureState('launch-crash', driver.getText('crash.title'));
   expect(consoleProblems.splice(0).join()).toContain('Storage is unavailable');
 });
 
 test('sign-in', async ({ app, driver, guard, network, page }) => {
   await app.launch();
-  await driver.capture('sign-in-empty', driver.getText('signIn.subtitle'));
+  await driver.captureState('sign-in-empty', driver.getText('signIn.subtitle'));
 
-  await driver.pressNamed(driver.translator.t('settings.language'));
+  await driver.pressButtonNamed(driver.translator.t('settings.language'));
   await driver.captureSheet('sign-in-language-sheet', driver.getText('settings.system'));
-  await driver.press('settings.system');
+  await driver.pressControl('settings.system');
 
   await driver.getField('signIn.email').fill('sam.example.com');
-  await driver.press('signIn.submit');
-  await driver.capture('sign-in-field-errors', driver.getText('signIn.emailInvalid'));
+  await driver.pressControl('signIn.submit');
+  await driver.captureState('sign-in-field-errors', driver.getText('signIn.emailInvalid'));
 
   network.hold('/auth');
   await driver.submitCredentials({ ...guard, password: `not-${guard.password}` });
-  await driver.capture('sign-in-submitting', driver.getField('common.loading'));
+  await driver.captureState('sign-in-submitting', driver.getField('common.loading'));
   network.restore();
-  await driver.capture('sign-in-wrong-credentials', driver.getText('signIn.invalidCredentials'));
+  await driver.captureState(
+    'sign-in-wrong-credentials',
+    driver.getText('signIn.invalidCredentials'),
+  );
 
   await page.context().setOffline(true);
-  await driver.capture('sign-in-no-connection', driver.getText('common.noConnection'));
+  await driver.captureState('sign-in-no-connection', driver.getText('common.noConnection'));
   await page.context().setOffline(false);
 
   await driver.stubProblem('/auth/login', 429, 'RATE_LIMITED');
   await driver.submitCredentials(guard);
-  await driver.capture('sign-in-rate-limited', driver.getText('signIn.rateLimited'));
+  await driver.captureState('sign-in-rate-limited', driver.getText('signIn.rateLimited'));
 
   await driver.stubProblem('/auth/login', 503, 'MAIL_UNAVAILABLE');
   await driver.submitCredentials(guard);
-  await driver.capture('sign-in-mail-failed', driver.getText('signIn.mailUnavailable'));
+  await driver.captureState('sign-in-mail-failed', driver.getText('signIn.mailUnavailable'));
 });
 
 test('one-time code', async ({ app, driver, guard, network, page }) => {
@@ -54,25 +57,25 @@ test('one-time code', async ({ app, driver, guard, network, page }) => {
   const field = driver.getField('code.field');
 
   await field.fill(wrongCode.slice(0, 3));
-  await driver.capture('code-typing', field);
+  await driver.captureState('code-typing', field);
 
   network.hold('/auth');
   await field.fill(wrongCode);
-  await driver.capture('code-submitting', driver.getText('code.checking'));
+  await driver.captureState('code-submitting', driver.getText('code.checking'));
   network.restore();
-  await driver.capture('code-wrong', driver.getText('code.wrong', { count: 4 }));
+  await driver.captureState('code-wrong', driver.getText('code.wrong', { count: 4 }));
 
   await driver.getField('code.resend').click({ timeout: CODE_RESEND_COOLDOWN_MS * 2 });
-  await driver.capture('code-resent', driver.getText('code.resent'));
+  await driver.captureState('code-resent', driver.getText('code.resent'));
 
   network.refuse();
   await field.fill(wrongCode);
-  await driver.capture('code-no-connection', driver.getText('common.noConnection'));
+  await driver.captureState('code-no-connection', driver.getText('common.noConnection'));
   network.restore();
 
   await driver.stubProblem('/auth/code', 410, 'CODE_EXPIRED');
-  await driver.press('common.tryAgain');
-  await driver.capture('code-expired', driver.getText('code.expired'));
+  await driver.pressControl('common.tryAgain');
+  await driver.captureState('code-expired', driver.getText('code.expired'));
   await page.unrouteAll();
 
   for (const count of [3, 2, 1]) {
@@ -80,11 +83,14 @@ test('one-time code', async ({ app, driver, guard, network, page }) => {
     await expect(driver.getText('code.wrong', { count })).toBeVisible();
   }
   await field.fill(wrongCode);
-  await driver.capture('sign-in-after-wrong-codes', driver.getText('signIn.tooManyCodeAttempts'));
+  await driver.captureState(
+    'sign-in-after-wrong-codes',
+    driver.getText('signIn.tooManyCodeAttempts'),
+  );
 });
 
 test('ended session', async ({ driver, guard, platform }) => {
   await driver.signIn(guard);
   await platform.putUser({ ...guard, active: false });
-  await driver.capture('sign-in-after-expiry', driver.getText('signIn.sessionExpired'));
+  await driver.captureState('sign-in-after-expiry', driver.getText('signIn.sessionExpired'));
 });

@@ -4,7 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { FONT_FILES } from '@/constants/typography';
-import { enableCaptureProtection } from '@/services/captureProtection';
+import { enableCaptureProtection } from '@/services/captureProtectionRetry';
 import { createAppRuntime, type AppRuntime } from '@/store';
 import type { Device } from '@/types/device';
 

@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { enableCaptureProtection } from '@/services/captureProtection';
+import { enableCaptureProtection } from '@/services/captureProtectionRetry';
 import type { Device } from '@/types/device';
 
 import { useErrorBoundary } from './useErrorBoundary';

@@ -7,7 +7,7 @@ import { hasLastFetchFailed } from '@/services/api/queryClient';
 import { queryKeys } from '@/services/api/queryKeys';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/selectors';
-import { fetchCheckPage } from '@/store/thunks/shift';
+import { fetchCheckPage } from '@/store/thunks/checkPages';
 import type { CheckFilter } from '@/types/checks';
 import type { ActiveShift } from '@/types/session';
 import { mergeCheckRows, type CheckRow } from '@/utils/checkRows';
@@ -25,6 +25,7 @@ export interface CheckRows {
   isLoadingMore: boolean;
   /** The server did not answer, so the rows are the ones saved on the phone. */
   isLocalOnly: boolean;
+  hasLocalChecks: boolean;
   loadMore(): void;
   reload(): void;
 }
@@ -96,6 +97,7 @@ export function useCheckRows(shift: ActiveShift, filter: CheckFilter): CheckRows
     isReloading: isFetching,
     isLoadingMore: serverQuery.isFetchingNextPage,
     isLocalOnly,
+    hasLocalChecks: queuedChecks.length > 0 || Boolean(localChecks?.length),
     loadMore() {
       if (hasNextPage && !isFetching && !isLocalOnly) void serverQuery.fetchNextPage();
     },

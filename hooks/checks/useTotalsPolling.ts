@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 
 import { queryKeys } from '@/services/api/queryKeys';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { fetchCheckPage } from '@/store/thunks/shift';
+import { fetchCheckPage } from '@/store/thunks/checkPages';
 import type { ActiveShift } from '@/types/session';
 
 /** While the socket is down, fetches the totals each time the screen or the app gains focus. */

@@ -1,7 +1,6 @@
+import { useNavigation, type NativeStackNavigationProp } from 'expo-router';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
-
-const REFOCUS_INTERVAL_MS = 250;
 
 type WedgeInputProps = Pick<TextInputProps, 'onChangeText' | 'onSubmitEditing' | 'onBlur'> & {
   ref: RefObject<TextInput | null>;
@@ -13,6 +12,7 @@ type WedgeInputProps = Pick<TextInputProps, 'onChangeText' | 'onSubmitEditing' |
  * that was already submitted can still be in the input at the next Enter. It is skipped.
  */
 export function useWedgeInput(onRead: (text: string) => void): WedgeInputProps {
+  const navigation = useNavigation<NativeStackNavigationProp<Record<string, undefined>>>();
   const inputRef = useRef<TextInput>(null);
   const submittedTextRef = useRef('');
   const [submitCount, setSubmitCount] = useState(0);
@@ -22,11 +22,15 @@ export function useWedgeInput(onRead: (text: string) => void): WedgeInputProps {
     if (submitCount > 0) inputRef.current?.clear();
   }, [submitCount]);
 
-  // A screen transition or a return to the foreground takes the focus without a blur event.
-  useEffect(() => {
-    const timer = setInterval(() => inputRef.current?.focus(), REFOCUS_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
+  // A focus request during a transition can fail, and `focus()` alone would not repeat it.
+  useEffect(
+    () =>
+      navigation.addListener('transitionEnd', () => {
+        inputRef.current?.blur();
+        inputRef.current?.focus();
+      }),
+    [navigation],
+  );
 
   return {
     ref: inputRef,

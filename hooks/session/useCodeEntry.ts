@@ -5,7 +5,7 @@ import { CODE_RESEND_COOLDOWN_MS } from '@/constants/timing';
 import { useTranslator } from '@/context/translator';
 import { getProblemCode, NoAnswerError, ProblemError } from '@/services/api/errors';
 import { useAppDispatch } from '@/store/hooks';
-import { resendCode, submitCode } from '@/store/thunks/signIn';
+import { resendCode, confirmCode } from '@/store/thunks/signIn';
 import { CODE_LENGTH, extractCodeDigits } from '@/utils/formSchemas';
 import type { Translator } from '@/utils/i18n';
 
@@ -38,7 +38,7 @@ export function useCodeEntry(email: string): CodeEntry {
   const [code, setCode] = useState('');
 
   const submission = useMutation({
-    mutationFn: (digits: string) => dispatch(submitCode(email, digits)),
+    mutationFn: (digits: string) => dispatch(confirmCode(email, digits)),
     onError(error) {
       reportError(error);
       if (!(error instanceof NoAnswerError)) setCode('');

@@ -1,9 +1,20 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has the screen reader speak `message` when it appears or changes. */
-export function useAnnouncement(message: string | null | undefined): void {
+/**
+ * Has the screen reader speak `message` when it appears or changes. On iOS a message interrupts
+ * the previous one unless it is queued.
+ */
+export function useAnnouncement(
+  message: string | null | undefined,
+  { isQueued = false } = {},
+): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (!message) return;
+    if (isQueued && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    } else {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, isQueued]);
 }

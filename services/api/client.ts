@@ -20,7 +20,7 @@ import { createTransport, type TransportOptions } from './transport';
 export interface ApiClient {
   checkHealth(): Promise<object>;
   logIn(request: LoginRequest): Promise<LoginResponse>;
-  submitCode(request: CodeRequest): Promise<CodeResponse>;
+  confirmCode(request: CodeRequest): Promise<CodeResponse>;
   resendCode(request: ResendCodeRequest): Promise<void>;
   logOut(): Promise<void>;
   listEvents(): Promise<EventList>;
@@ -40,7 +40,7 @@ export function createApiClient(options: TransportOptions): ApiClient {
   return {
     checkHealth: () => get('/health'),
     logIn: (request) => post('/auth/login', request),
-    submitCode: (request) => post('/auth/code', request),
+    confirmCode: (request) => post('/auth/code', request),
     resendCode: (request) => post('/auth/code/resend', request),
     logOut: () => post('/auth/logout'),
     listEvents: () => get('/events'),

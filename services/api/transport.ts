@@ -13,7 +13,7 @@ export interface TransportOptions {
 }
 
 /** Resolves to the response body, or rejects with a `ProblemError` or a `NoAnswerError`. */
-export type SendRequest = <Body>(config: AxiosRequestConfig) => Promise<Body>;
+type SendRequest = <Body>(config: AxiosRequestConfig) => Promise<Body>;
 
 export function createTransport(options: TransportOptions): SendRequest {
   const client = create({

@@ -1,6 +1,7 @@
 import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
+import { logFailure } from '@/services/logging';
 import type { Connectivity } from '@/types/device';
 
 export function createConnectivity(): Connectivity {
@@ -16,7 +17,7 @@ export function createConnectivity(): Connectivity {
       // iOS does not report a change that happened while the app was in the background.
       const appStateSubscription = AppState.addEventListener('change', (appState) => {
         if (appState === 'active') {
-          refresh().catch((error: unknown) => console.warn('NetInfo refresh failed', error));
+          refresh().catch(logFailure('Refreshing NetInfo'));
         }
       });
 

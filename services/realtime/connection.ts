@@ -10,7 +10,7 @@ interface ServerEvents {
   'check:confirmed': (confirmation: CheckConfirmation) => void;
 }
 
-export interface RealtimeListeners {
+interface RealtimeListeners {
   onConnectionChange(isConnected: boolean): void;
   onTotals(totals: ShiftTotals): void;
   onCheckConfirmed(confirmation: CheckConfirmation): void;

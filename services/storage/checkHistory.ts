@@ -4,7 +4,7 @@ import { getDayEndMs } from '@/utils/eventTime';
 
 import { decodeRecord, encodeRecord } from './recordFormat';
 
-export interface HistoryScope {
+interface HistoryScope {
   userId: string;
   eventId: string;
   dayEndMs: number;

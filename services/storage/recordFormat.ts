@@ -15,7 +15,8 @@ export function decodeRecord<Data>(
   if (text === null) return null;
   try {
     const { version, data } = JSON.parse(text);
-    if (version !== FORMAT_VERSION) throw new RangeError('Unknown format version');
+    if (version !== FORMAT_VERSION)
+      throw new RangeError(`Expected version ${FORMAT_VERSION}, received ${version}`);
     return parseData(data);
   } catch (error) {
     // Parser messages quote the record, which can hold a name or a token.

@@ -9,7 +9,7 @@ import type { ActiveShift } from '@/types/session';
 
 import { decodeRecord, encodeRecord } from './recordFormat';
 
-export interface StoredRecord<Data> {
+interface StoredRecord<Data> {
   load(): Data | null;
   /** Saving null removes the record. */
   save(data: Data | null): void;

@@ -14,8 +14,10 @@ import { shiftStarted, zoneAccessLost } from './shift';
  *   unanswered  → retrying                       Retry
  *   retrying    → answered, unanswered or ready  as from verifying
  *   any Result  → ready                          the Result closes
+ *
+ * A change of session or shift resets the scan to ready.
  */
-export type ScanStep =
+type ScanStep =
   | { phase: 'ready' }
   | { phase: 'verifying' }
   | { phase: 'answered'; response: VerdictResponse }

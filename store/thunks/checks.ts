@@ -8,7 +8,7 @@ import { checkAnswered, checkRejected, checkSent, checkUnanswered } from '../sli
 import { serverTimeReceived } from '../slices/clock';
 import { totalsReceived } from '../slices/shift';
 import type { AppThunk } from '../types';
-import { abandonShift } from './shift';
+import { handleShiftAccessLoss } from './shift';
 
 /** Sending the same check again cannot change these answers. */
 const FINAL_REJECTION_CODES: ProblemCode[] = [
@@ -17,7 +17,7 @@ const FINAL_REJECTION_CODES: ProblemCode[] = [
   'CHECK_CONFLICT',
 ];
 
-export type SendOutcome =
+type SendOutcome =
   { kind: 'answered'; response: VerdictResponse } | { kind: 'unanswered' } | { kind: 'rejected' };
 
 /** Queues a check, sends it and records the answer. The first attempt and every resend use this. */
@@ -83,7 +83,7 @@ function recordFailure(check: LocalCheck, error: Error): AppThunk<SendOutcome> {
       return { kind: 'unanswered' };
     }
     dispatch(checkRejected(check.id));
-    if (code === 'OUT_OF_SCOPE') dispatch(abandonShift(check.shiftId));
+    if (code === 'OUT_OF_SCOPE') dispatch(handleShiftAccessLoss(check.shiftId));
     return { kind: 'rejected' };
   };
 }

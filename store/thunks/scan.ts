@@ -56,6 +56,17 @@ export function retryVerification(): AppThunk<Promise<void>> {
   };
 }
 
+/** The answer on its way stays unseen, so scanning the pass again shows it and counts it once. */
+export function interruptVerification(): AppThunk {
+  return (dispatch, getState, { duplicateReadFilter }) => {
+    const { phase } = getState().scan.step;
+    if (phase !== 'verifying' && phase !== 'retrying') return;
+
+    duplicateReadFilter.clear();
+    dispatch(requestRescan());
+  };
+}
+
 export function closeResult(): AppThunk {
   return (dispatch, _getState, { duplicateReadFilter }) => {
     duplicateReadFilter.restartLastWindow();

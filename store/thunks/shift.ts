@@ -1,11 +1,11 @@
 import { getProblemCode } from '@/services/api/errors';
 import { queryKeys } from '@/services/api/queryKeys';
 import { logFailure } from '@/services/logging';
-import type { CheckPage, CheckQuery, Zone } from '@/types/api';
+import type { Zone } from '@/types/api';
 import type { ActiveShift } from '@/types/session';
 
-import { selectShift, selectUser } from '../selectors';
-import { eventAccessLost, shiftStarted, totalsReceived, zoneAccessLost } from '../slices/shift';
+import { selectShift } from '../selectors';
+import { eventAccessLost, shiftStarted, zoneAccessLost } from '../slices/shift';
 import type { AppThunk } from '../types';
 
 export function fetchZones(eventId: string): AppThunk<Promise<Zone[]>> {
@@ -15,7 +15,7 @@ export function fetchZones(eventId: string): AppThunk<Promise<Zone[]>> {
     } catch (error) {
       if (getProblemCode(error) === 'OUT_OF_SCOPE') {
         const shift = selectShift(getState());
-        if (shift?.event.id === eventId) dispatch(abandonShift(shift.id));
+        if (shift?.event.id === eventId) dispatch(handleShiftAccessLoss(shift.id));
         dispatch(eventAccessLost());
         void queryClient.invalidateQueries({ queryKey: queryKeys.events });
       }
@@ -44,7 +44,7 @@ export function openShift(
 }
 
 /** Handles a 403 for a shift. Only the current shift sends the guard to the Zone picker. */
-export function abandonShift(shiftId: string): AppThunk {
+export function handleShiftAccessLoss(shiftId: string): AppThunk {
   return (dispatch, getState, { api, queryClient }) => {
     const shift = selectShift(getState());
     if (shift?.id !== shiftId) return;
@@ -54,23 +54,5 @@ export function abandonShift(shiftId: string): AppThunk {
     api.closeShift(shiftId).catch((error: unknown) => {
       if (getProblemCode(error) !== 'OUT_OF_SCOPE') logFailure('Closing the shift')(error);
     });
-  };
-}
-
-/** Also updates the totals and the local history. */
-export function fetchCheckPage(query: CheckQuery, timezone: string): AppThunk<Promise<CheckPage>> {
-  return async (dispatch, getState, { api, history }) => {
-    const user = selectUser(getState());
-    try {
-      const page = await api.listChecks(query);
-      if (user && user === selectUser(getState())) {
-        dispatch(totalsReceived(page.totals));
-        for (const check of page.checks) history.save(user.id, check, timezone);
-      }
-      return page;
-    } catch (error) {
-      if (getProblemCode(error) === 'OUT_OF_SCOPE') dispatch(abandonShift(query.shiftId));
-      throw error;
-    }
   };
 }

@@ -23,10 +23,10 @@ export function signIn(values: SignInValues): AppThunk<Promise<LoginResponse['st
   };
 }
 
-export function submitCode(email: string, code: string): AppThunk<Promise<void>> {
+export function confirmCode(email: string, code: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api, credentials }) => {
     try {
-      const response = await api.submitCode({ code, deviceId: await credentials.getDeviceId() });
+      const response = await api.confirmCode({ code, deviceId: await credentials.getDeviceId() });
       await credentials.saveTrustToken(email, response.trustToken);
       await dispatch(startSession(response.sessionToken, response.user));
     } catch (error) {

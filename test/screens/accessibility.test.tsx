@@ -1,7 +1,7 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { CANNOT_VERIFY, openMyChecks, press, submitCredentials } from '../support/actions';
+import { CANNOT_VERIFY, openMyChecks, pressControl, submitCredentials } from '../support/actions';
 import { launchApp, renderApp, type App } from '../support/renderApp';
 import { createScenario, type ScenarioOptions } from '../support/scenario';
 import { getAnnouncements, setWindowSize } from '../support/system';
@@ -19,7 +19,7 @@ const RESULTS: [string, OpenScreen][] = [
     async (app) => {
       const { token } = app.api.addPass({ attendeeName: 'Maximiliane '.repeat(10) });
       await app.scan(token);
-      await press('Next scan');
+      await pressControl('Next scan');
       await advanceTime(2000);
       await app.scan(token);
       await findText('Already allowed here');
@@ -71,7 +71,7 @@ describe('every control', () => {
 
   it.each<[string, ScenarioOptions['stage'], OpenScreen]>([
     ['Sign-in', 'newInstall', () => findHeading('Gatepost')],
-    ['the language sheet', 'newInstall', () => press('Language, English')],
+    ['the language sheet', 'newInstall', () => pressControl('Language, English')],
     [
       'One-time code',
       'newInstall',
@@ -81,12 +81,12 @@ describe('every control', () => {
     [
       'the Zone picker',
       'onShift',
-      () => press('Change location').then(() => findText('South Gate')),
+      () => pressControl('Change location').then(() => findText('South Gate')),
     ],
     ['the Scanner', 'onShift', () => findHeading('North Gate')],
-    ['Manual entry', 'onShift', () => press('Manual entry')],
+    ['Manual entry', 'onShift', () => pressControl('Manual entry')],
     ['My checks', 'onShift', openMyChecks],
-    ['Settings', 'onShift', () => press('Settings')],
+    ['Settings', 'onShift', () => pressControl('Settings')],
     ...RESULTS.map(([name, showResult]): [string, 'onShift', OpenScreen] => [
       name,
       'onShift',
@@ -139,7 +139,7 @@ describe('the screen reader', () => {
     const app = await launchApp();
     await app.scan(app.api.addPass().token);
 
-    await press('Next scan');
+    await pressControl('Next scan');
 
     expect(getLastAnnouncement()).toBe('1 allowed, 0 denied');
   });
@@ -155,9 +155,9 @@ describe('the screen reader', () => {
 
   it('announces a field error', async () => {
     await launchApp();
-    await press('Manual entry');
+    await pressControl('Manual entry');
 
-    await press('Check pass');
+    await pressControl('Check pass');
 
     expect(getLastAnnouncement()).toMatch(/^Use 6–64 letters/);
   });
@@ -172,9 +172,9 @@ describe('the screen reader', () => {
 
   it('skips the screen under a sheet', async () => {
     await launchApp();
-    await press('Settings');
+    await pressControl('Settings');
 
-    await press('Theme, System');
+    await pressControl('Theme, System');
 
     const settingsRow = screen.getByLabelText('Sounds', { includeHiddenElements: true });
     expect(isHiddenFromAccessibility(settingsRow)).toBe(true);

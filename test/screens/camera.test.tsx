@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import type { CameraPermissionStatus } from '@/types/device';
 
-import { enterToken, press } from '../support/actions';
+import { enterToken, pressControl } from '../support/actions';
 import { launchApp, renderApp, type App } from '../support/renderApp';
 import { createScenario } from '../support/scenario';
 import { setAppState } from '../support/system';
@@ -32,15 +32,15 @@ describe('the camera', () => {
   it('stops under another screen and comes back', async () => {
     const app = await launchApp();
 
-    await press('Settings');
+    await pressControl('Settings');
     expect(getViewProps(app).isActive).toBe(false);
-    await press('Back');
+    await pressControl('Back');
     expect(getViewProps(app).isActive).toBe(true);
   });
 
   it('has its late frames ignored under another screen', async () => {
     const app = await launchApp();
-    await press('Settings');
+    await pressControl('Settings');
 
     await app.scan(app.api.addPass().token);
 
@@ -84,7 +84,7 @@ describe('the camera', () => {
     await act(async () => getViewProps(app).onUnavailable());
     expect(screen.getByText('No camera found')).toBeOnTheScreen();
 
-    await press('Type a pass');
+    await pressControl('Type a pass');
 
     expect(screen.getByLabelText('Pass token')).toBeOnTheScreen();
   });
@@ -93,17 +93,17 @@ describe('the camera', () => {
 describe('the torch', () => {
   it('stays on after a Result', async () => {
     const app = await launchApp();
-    await press('Torch', 'switch');
+    await pressControl('Torch', 'switch');
 
     await app.scan(app.api.addPass().token);
-    await press('Next scan');
+    await pressControl('Next scan');
 
     expect(getViewProps(app).isTorchOn).toBe(true);
   });
 
   it('stays on after the background', async () => {
     const app = await launchApp();
-    await press('Torch', 'switch');
+    await pressControl('Torch', 'switch');
 
     await leaveAndReturn();
 
@@ -124,9 +124,9 @@ describe('the zoom', () => {
   it('toggles between 1× and 2×', async () => {
     const app = await launchApp();
 
-    await press('Zoom, 1×');
+    await pressControl('Zoom, 1×');
     expect(getViewProps(app).zoom).toBe(2);
-    await press('Zoom, 2×');
+    await pressControl('Zoom, 2×');
     expect(getViewProps(app).zoom).toBe(1);
   });
 
@@ -161,7 +161,7 @@ describe('after a camera error', () => {
   it('"Restart camera" starts it again', async () => {
     await failCamera();
 
-    await press('Restart camera');
+    await pressControl('Restart camera');
 
     expect(screen.getByText(READY)).toBeOnTheScreen();
   });
@@ -185,7 +185,7 @@ describe('camera permission', () => {
   it('starts the camera when the guard grants it', async () => {
     await launchWithPermission('undetermined');
 
-    await press('Turn on camera');
+    await pressControl('Turn on camera');
 
     expect(await findText(READY)).toBeOnTheScreen();
   });
@@ -193,7 +193,7 @@ describe('camera permission', () => {
   it('counts as denied after one refusal, which Android reports as undetermined', async () => {
     const { device } = await launchWithPermission('undetermined');
     device.camera.state.grantsPermission = false;
-    await press('Turn on camera');
+    await pressControl('Turn on camera');
 
     await leaveAndReturn();
 
@@ -214,7 +214,7 @@ describe('camera permission', () => {
     const { device } = await launchWithPermission('denied');
     expect(screen.getByText(/^Gatepost needs the camera to read passes/)).toBeOnTheScreen();
 
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(device.adapters.systemSettings.open).toHaveBeenCalledTimes(1);
   });

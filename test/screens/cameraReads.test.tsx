@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press } from '../support/actions';
+import { pressControl } from '../support/actions';
 import { hashToken } from '../support/builders';
 import { launchApp } from '../support/renderApp';
 import { advanceTime, findText } from '../support/waiting';
@@ -36,7 +36,7 @@ describe('a pass that stays in view', () => {
     const { token } = app.api.addPass({ status: 'revoked' });
     await app.scan(token);
     await advanceTime(10_000);
-    await press('Next scan');
+    await pressControl('Next scan');
 
     await app.scan(token);
 
@@ -85,7 +85,7 @@ describe('another pass under the Result', () => {
 
   it('is verified on the first frame after the Result closes', async () => {
     const { app, nextPass } = await showPassUnderResult();
-    await press('Next scan');
+    await pressControl('Next scan');
 
     await app.scan(nextPass.token);
 
@@ -94,7 +94,7 @@ describe('another pass under the Result', () => {
 
   it('is never verified when it leaves before the Result closes', async () => {
     const { app } = await showPassUnderResult();
-    await press('Next scan');
+    await pressControl('Next scan');
 
     await app.showFrame();
     await advanceTime(10_000);
@@ -141,7 +141,7 @@ it('denies a URL, a Wi-Fi code and 2,000 characters, then allows a valid pass', 
   for (const code of codes) {
     await app.scan(code);
     expect(screen.getByText('Pass not recognised')).toBeOnTheScreen();
-    await press('Next scan');
+    await pressControl('Next scan');
   }
   await app.scan(app.api.addPass().token);
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press } from '../support/actions';
+import { pressControl } from '../support/actions';
 import { SESSION_DURATION_MS } from '../support/fakeApi/auth';
 import { launchApp } from '../support/renderApp';
 import { setAppState } from '../support/system';
@@ -34,9 +34,9 @@ describe('haptics and sound', () => {
 
   it('are only the pulses when Sounds is switched off', async () => {
     const app = await launchApp();
-    await press('Settings');
-    await press('Sounds', 'switch');
-    await press('Back');
+    await pressControl('Settings');
+    await pressControl('Sounds', 'switch');
+    await pressControl('Back');
 
     await app.scan(app.api.addPass().token);
 
@@ -76,7 +76,7 @@ describe('the brightness', () => {
     const deviceState = await showDeny();
     expect(deviceState.isBrightnessRaised).toBe(true);
 
-    await press('Next scan');
+    await pressControl('Next scan');
 
     expect(deviceState.isBrightnessRaised).toBe(false);
   });
@@ -105,8 +105,8 @@ it('keeps the screen awake only while the Scanner is focused', async () => {
   const { device } = await launchApp();
   expect(device.state.isKeptAwake).toBe(true);
 
-  await press('Settings');
+  await pressControl('Settings');
   expect(device.state.isKeptAwake).toBe(false);
-  await press('Back');
+  await pressControl('Back');
   expect(device.state.isKeptAwake).toBe(true);
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { CANNOT_VERIFY, press } from '../support/actions';
+import { CANNOT_VERIFY, pressControl } from '../support/actions';
 import { hashToken } from '../support/builders';
 import { launchApp, type App } from '../support/renderApp';
 import { advanceTime, waitUntil } from '../support/waiting';
@@ -36,9 +36,9 @@ it('has no input until its switch is on', async () => {
   await launchApp();
   expect(screen.queryByLabelText(INPUT_LABEL)).toBeNull();
 
-  await press('Settings');
-  await press('Hardware scanner', 'switch');
-  await press('Back');
+  await pressControl('Settings');
+  await pressControl('Hardware scanner', 'switch');
+  await pressControl('Back');
 
   expect(screen.getByLabelText(INPUT_LABEL)).toBeOnTheScreen();
 });
@@ -56,7 +56,7 @@ it('types into a focused input that opens no soft keyboard', async () => {
 it('does not take the focus from another screen', async () => {
   await launchWithReader();
 
-  await press('Manual entry');
+  await pressControl('Manual entry');
 
   expect(screen.queryByLabelText(INPUT_LABEL, { includeHiddenElements: true })).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
-import { getTotalsLabel, press, queuePendingCheck } from '../support/actions';
+import { getTotalsLabel, pressControl, queuePendingCheck } from '../support/actions';
 import { launchApp, mountApp, renderApp } from '../support/renderApp';
 import { createScenario } from '../support/scenario';
 import { setAppState } from '../support/system';
@@ -19,7 +19,7 @@ describe('the splash screen', () => {
     const { adapters, storage } = scenario.device;
     let finishOpening = () => {};
     adapters.openStorage.mockReturnValue(
-      new Promise((resolve) => (finishOpening = () => resolve(storage.open()))),
+      new Promise((resolve) => (finishOpening = () => resolve(storage.openStorage()))),
     );
 
     mountApp(scenario);
@@ -113,7 +113,7 @@ describe('the crash screen', () => {
     enable.mockResolvedValue();
     app.api.clearFaults();
 
-    await press('Restart');
+    await pressControl('Restart');
 
     await waitUntil(() => expect(getTotalsLabel()).toBe('1 allowed, 0 denied'));
   });

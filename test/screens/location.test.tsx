@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { chooseZone, getTotalsLabel, press, startShift } from '../support/actions';
+import { chooseZone, getTotalsLabel, pressControl, startShift } from '../support/actions';
 import { buildEvent, buildZone, NORTH_GATE, SOUTH_GATE } from '../support/builders';
 import { BAD_GATEWAY } from '../support/fakeApi/faults';
 import { launchApp, mountApp, renderApp } from '../support/renderApp';
@@ -52,7 +52,7 @@ describe('the Event picker', () => {
     await renderApp(scenario);
     expect(screen.getByText('Could not load your events')).toBeOnTheScreen();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await findText('Harbour Summit')).toBeOnTheScreen();
   });
@@ -72,7 +72,7 @@ describe('the Zone picker', () => {
     const app = await launchApp({ stage: 'signedIn' });
     app.guard.zoneIds = [SOUTH_GATE.id];
 
-    await press(/^Harbour Summit,/);
+    await pressControl(/^Harbour Summit,/);
 
     expect(await findText('South Gate')).toBeOnTheScreen();
     expect(screen.queryByText('North Gate')).toBeNull();
@@ -82,7 +82,7 @@ describe('the Zone picker', () => {
     const { api } = await launchApp({ stage: 'signedIn' });
     api.failNext('/events/harbour-summit/zones', { status: 200, body: { zones: [] } });
 
-    await press(/^Harbour Summit,/);
+    await pressControl(/^Harbour Summit,/);
 
     expect(await findText('No zones assigned to you.')).toBeOnTheScreen();
   });
@@ -98,9 +98,9 @@ describe('the Zone picker', () => {
   it('says when the shift could not start', async () => {
     const app = await launchApp({ stage: 'signedIn' });
     app.api.failNext('/shifts', 'dropRequest');
-    await press(/^Harbour Summit,/);
+    await pressControl(/^Harbour Summit,/);
 
-    await press(/^North Gate,/);
+    await pressControl(/^North Gate,/);
 
     expect(await findText(/^Could not start your shift/)).toBeOnTheScreen();
   });
@@ -108,8 +108,8 @@ describe('the Zone picker', () => {
   it('opens one shift when the first response is lost', async () => {
     const app = await launchApp({ stage: 'signedIn' });
     app.api.failNext('/shifts', 'dropResponse');
-    await press(/^Harbour Summit,/);
-    await press(/^North Gate,/);
+    await pressControl(/^Harbour Summit,/);
+    await pressControl(/^North Gate,/);
     await findText(/^Could not start your shift/);
 
     await chooseZone(app, NORTH_GATE.name);
@@ -123,8 +123,8 @@ describe('Change location', () => {
     const app = await launchApp();
     const pass = app.api.addPass();
     await app.scan(pass.token);
-    await press('Next scan');
-    await press('Change location');
+    await pressControl('Next scan');
+    await pressControl('Change location');
     await findText('South Gate');
     return { app, pass };
   }
@@ -152,7 +152,7 @@ describe('Change location', () => {
   ])('keeps the shift when the guard %s', async (_description, buttonName) => {
     const { app } = await openZonePickerAfterOneScan();
 
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(await findHeading(NORTH_GATE.name)).toBeOnTheScreen();
     expect(app.api.getOpenShift().allowCount).toBe(1);
@@ -162,8 +162,8 @@ describe('Change location', () => {
     const { app } = await openZonePickerAfterOneScan();
     assignSecondEvent(app);
 
-    await press('Change event');
-    await press(/^River Fair,/);
+    await pressControl('Change event');
+    await pressControl(/^River Fair,/);
     await chooseZone(app, 'Jetty');
 
     expect(app.api.getOpenShift().eventId).toBe('river-fair');
@@ -196,7 +196,7 @@ describe('after a 403', () => {
     const shift = app.api.getOpenShift();
     app.guard.zoneIds = [SOUTH_GATE.id];
 
-    await press('My checks');
+    await pressControl('My checks');
     await waitUntil(() => expect(shift.endedAt).not.toBeNull());
 
     expect(await findText(NORTH_GATE_REMOVED)).toBeOnTheScreen();
@@ -204,11 +204,11 @@ describe('after a 403', () => {
 
   it('for opening a shift, says why and removes the zone', async () => {
     const app = await launchApp({ stage: 'signedIn' });
-    await press(/^Harbour Summit,/);
+    await pressControl(/^Harbour Summit,/);
     await findText('North Gate');
     app.guard.zoneIds = [SOUTH_GATE.id];
 
-    await press(/^North Gate,/);
+    await pressControl(/^North Gate,/);
     await app.waitUntilIdle();
 
     expect(screen.getByText(NORTH_GATE_REMOVED)).toBeOnTheScreen();
@@ -228,14 +228,14 @@ describe('after a 403', () => {
   it("for another event's zone list, keeps the current shift", async () => {
     const app = await launchApp();
     assignSecondEvent(app);
-    await press('Change location');
-    await press('Change event');
+    await pressControl('Change location');
+    await pressControl('Change event');
     await findText('River Fair');
     app.guard.zoneIds = [NORTH_GATE.id];
-    await press(/^River Fair,/);
+    await pressControl(/^River Fair,/);
     await findText('You are no longer assigned to that event.');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await findHeading(NORTH_GATE.name)).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { CANNOT_VERIFY, getTotalsLabel, press, queuePendingCheck } from '../support/actions';
+import { CANNOT_VERIFY, getTotalsLabel, pressControl, queuePendingCheck } from '../support/actions';
 import { MINUTE_MS } from '../support/clock';
 import { BAD_GATEWAY, CAPTIVE_PORTAL, type Fault } from '../support/fakeApi/faults';
 import { launchApp, type App } from '../support/renderApp';
@@ -48,7 +48,7 @@ describe.each(['dropRequest', 'dropResponse'] as const)('Retry after %s', (fault
   it('shows the verdict', async () => {
     await scanWithFault(fault);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await findText('ALLOW')).toBeOnTheScreen();
   });
@@ -56,7 +56,7 @@ describe.each(['dropRequest', 'dropResponse'] as const)('Retry after %s', (fault
   it('counts one check', async () => {
     const { app } = await scanWithFault(fault);
 
-    await press('Retry');
+    await pressControl('Retry');
     await app.waitUntilIdle();
 
     expectOneAllowedCheck(app);
@@ -87,7 +87,7 @@ describe('a response that is delayed by 5 s', () => {
     for (let tapCount = 0; tapCount < 3; tapCount += 1) {
       await advanceTime(4000);
       const requestCount = app.api.state.verifyRequests.length;
-      await press('Retry');
+      await pressControl('Retry');
       await waitUntil(() => expect(app.api.state.verifyRequests[requestCount]).toBeDefined());
     }
 
@@ -109,7 +109,7 @@ it('says "Retrying…" while the retry is in flight', async () => {
   const { app } = await scanWithFault('dropRequest');
   app.api.failNext('/verify', { delayMs: 1000 });
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByRole('button', { name: 'Retrying…' })).toBeBusy();
 });
@@ -117,9 +117,9 @@ it('says "Retrying…" while the retry is in flight', async () => {
 it('opens no Result for a retry that the guard has left', async () => {
   const { app } = await scanWithFault('dropRequest');
   app.api.failNext('/verify', { delayMs: 1000 });
-  await press('Retry');
+  await pressControl('Retry');
   await waitUntil(() => expect(app.api.getChecks()).toHaveLength(1));
-  await press('Back to scanner');
+  await pressControl('Back to scanner');
 
   await advanceTime(1000);
   await app.waitUntilIdle();
@@ -180,7 +180,7 @@ describe('Retry 10 minutes after the lost ALLOW of a pass that is now revoked', 
     const { app, pass } = await scanWithFault('dropResponse');
     pass.status = 'revoked';
     jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
-    await press('Retry');
+    await pressControl('Retry');
     await app.waitUntilIdle();
     return { app, pass };
   }

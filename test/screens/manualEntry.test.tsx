@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { enterToken, fillField, press } from '../support/actions';
+import { enterToken, fillField, pressControl } from '../support/actions';
 import { hashToken } from '../support/builders';
 import { launchApp } from '../support/renderApp';
 
@@ -33,7 +33,7 @@ it.each(['', 'GATE 0042'])('states the rule for "%s" and sends nothing', async (
 
 it('counts a double tap on the button once', async () => {
   const app = await launchApp();
-  await press('Manual entry');
+  await pressControl('Manual entry');
   await fillField('Pass token', 'GATE_0042');
   const button = screen.getByRole('button', { name: 'Check pass' });
 
@@ -48,7 +48,7 @@ it('counts a double tap on the button once', async () => {
 it('is not subject to the duplicate-read filter', async () => {
   const app = await launchApp();
   await app.scan('GATE_0042');
-  await press('Next scan');
+  await pressControl('Next scan');
 
   await enterToken(app, 'GATE_0042');
 
@@ -58,7 +58,7 @@ it('is not subject to the duplicate-read filter', async () => {
 it('does not correct or capitalise the token', async () => {
   await launchApp();
 
-  await press('Manual entry');
+  await pressControl('Manual entry');
 
   expect(screen.getByLabelText('Pass token').props).toMatchObject({
     autoCorrect: false,

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 
 import { createCheckHistory } from '@/services/storage/checkHistory';
 
-import { getRowLabels, openMyChecks, press, queuePendingCheck } from '../support/actions';
+import { getRowLabels, openMyChecks, pressControl, queuePendingCheck } from '../support/actions';
 import { buildCheck, EVENT, SOUTH_GATE } from '../support/builders';
 import { SECOND_MS, START_TIME } from '../support/clock';
 import { BAD_GATEWAY } from '../support/fakeApi/faults';
@@ -29,7 +29,7 @@ async function openListWithTwoChecks() {
 }
 
 async function selectFilter(app: App, name: string) {
-  await press(name, 'radio');
+  await pressControl(name, 'radio');
   await app.waitUntilIdle();
 }
 
@@ -49,7 +49,7 @@ it('shows the totals of the shift', async () => {
 it('lists once a check that both the phone and the server have', async () => {
   const app = await launchApp();
   await app.scan(app.api.addPass().token);
-  await press('Next scan');
+  await pressControl('Next scan');
 
   await openMyChecks(app);
 
@@ -60,7 +60,7 @@ it('shows a skeleton while the first page loads', async () => {
   const app = await launchApp();
   app.api.failNext('/checks', { delayMs: 3000 });
 
-  await press('My checks');
+  await pressControl('My checks');
 
   expect(await waitUntil(() => screen.getByRole('progressbar'))).toBeOnTheScreen();
 });
@@ -161,7 +161,7 @@ describe('without an answer from the server', () => {
     await openMyChecks(app);
     expect(screen.getByText('Could not load your checks')).toBeOnTheScreen();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await findText('Amara Diallo')).toBeOnTheScreen();
   });
@@ -222,7 +222,7 @@ describe('with 5,000 checks', () => {
 
   it('renders only the top of a local history that has them all', async () => {
     const app = await launchApp();
-    const history = createCheckHistory(app.device.storage.open().keyValue);
+    const history = createCheckHistory(app.device.storage.openStorage().keyValue);
     for (const check of checks) history.save(app.guard.user.id, check, EVENT.timezone);
     await app.setOnline(false);
 
@@ -231,4 +231,16 @@ describe('with 5,000 checks', () => {
     expect(getLoadedRows()).toHaveLength(5000);
     expect(getRowLabels().length).toBeLessThan(50);
   });
+});
+
+it('says offline that no saved check matches the filter', async () => {
+  const app = await launchApp();
+  await app.scan(app.api.addPass().token);
+  await pressControl('Next scan');
+  await app.setOnline(false);
+  await openMyChecks(app);
+
+  await pressControl('Deny', 'radio');
+
+  expect(await findText('No passes denied today.')).toBeOnTheScreen();
 });

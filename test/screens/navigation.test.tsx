@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { BackHandler } from 'react-native';
 
 import { describeOn } from '../device/describeOn';
-import { CANNOT_VERIFY, press, signInWithCode } from '../support/actions';
+import { CANNOT_VERIFY, pressControl, signInWithCode } from '../support/actions';
 import { launchApp, mountApp, renderApp } from '../support/renderApp';
 import { createScenario } from '../support/scenario';
 import { pressAndroidBack } from '../support/system';
@@ -31,9 +32,18 @@ describe('a deep link', () => {
     await renderApp(await createScenario(), '/checks');
     await findHeading('My checks');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await findHeading('North Gate')).toBeOnTheScreen();
+  });
+
+  it('does not cover a verdict', async () => {
+    const app = await launchApp();
+    await app.scan('NO_SUCH_PASS');
+
+    await act(async () => router.navigate('/settings'));
+
+    expect(await findHeading('DENY')).toBeOnTheScreen();
   });
 
   it.each([
@@ -43,7 +53,7 @@ describe('a deep link', () => {
     mountApp(await createScenario({ stage }), '/no-such-screen');
     await findHeading('This link does not work');
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(await findHeading(expectedHeading)).toBeOnTheScreen();
   });
@@ -84,6 +94,17 @@ describeOn('android', () => {
       expect(exitApp).not.toHaveBeenCalled();
     });
 
+    it('stays on the Zone picker while a shift opens', async () => {
+      const app = await launchApp();
+      app.api.failNext('/shifts', { delayMs: 3000 });
+      await pressControl('Change location');
+      await pressControl(/^South Gate,/);
+
+      await pressAndroidBack();
+
+      expect(screen.getByRole('heading', { name: 'Your zone' })).toBeOnTheScreen();
+    });
+
     it('closes the grey screen', async () => {
       const app = await launchApp();
       await app.setOnline(false);
@@ -96,8 +117,8 @@ describeOn('android', () => {
 
     it('closes a sheet and stays on its screen', async () => {
       await launchApp();
-      await press('Settings');
-      await press('Theme, System');
+      await pressControl('Settings');
+      await pressControl('Theme, System');
 
       await pressAndroidBack();
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseZone, getTotalsLabel, press, queuePendingCheck } from '../support/actions';
+import { chooseZone, getTotalsLabel, pressControl, queuePendingCheck } from '../support/actions';
 import { hashToken, NORTH_GATE, SOUTH_GATE } from '../support/builders';
 import { launchApp, type App } from '../support/renderApp';
 import { setAppState } from '../support/system';
@@ -141,7 +141,7 @@ describe('after Change location with a check pending', () => {
   async function changeLocationAndResend() {
     const app = await launchWithPendingCheck();
     const previousShift = app.api.getOpenShift();
-    await press('Change location');
+    await pressControl('Change location');
     await chooseZone(app, SOUTH_GATE.name);
     await restoreVerification(app);
     return previousShift;
@@ -163,7 +163,7 @@ describe('after Change location with a check pending', () => {
 describe('of three pending checks, the first from an earlier zone gets a 403', () => {
   async function resendThreeChecks() {
     const app = await launchWithPendingCheck();
-    await press('Change location');
+    await pressControl('Change location');
     await chooseZone(app, SOUTH_GATE.name);
     await queuePendingCheck(app);
     await queuePendingCheck(app);
@@ -187,7 +187,7 @@ describe('of three pending checks, the first from an earlier zone gets a 403', (
   it('tells the guard about the refused check', async () => {
     await resendThreeChecks();
 
-    expect(await findText('1 check was refused and is not counted.')).toBeOnTheScreen();
+    expect(await findText('1 check could not be confirmed.')).toBeOnTheScreen();
   });
 });
 
@@ -200,7 +200,7 @@ it('reports a refused check only after the open Result has closed', async () => 
   await app.waitUntilIdle();
   expect(screen.queryByText(/refused/)).toBeNull();
 
-  await press('Next scan');
+  await pressControl('Next scan');
 
-  expect(await findText('1 check was refused and is not counted.')).toBeOnTheScreen();
+  expect(await findText('1 check could not be confirmed.')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { enterToken, openMyChecks, press, queuePendingCheck } from '../support/actions';
+import { enterToken, openMyChecks, pressControl, queuePendingCheck } from '../support/actions';
 import { hashToken } from '../support/builders';
 import { PHOTO_URL } from '../support/fakeApi/checks';
 import { launchApp, mountApp } from '../support/renderApp';
@@ -73,7 +73,7 @@ describe('Acceptance check 8: the photo', () => {
     await app.scan(app.api.addPass().token);
     expect(queryPhoto()).not.toBeNull();
 
-    await press('Next scan');
+    await pressControl('Next scan');
 
     expect(queryPhoto()).toBeNull();
   });
@@ -89,9 +89,9 @@ describe('after a shift with a scanned, a typed and a pending pass', () => {
 
     await app.scan(scannedToken);
     fireEvent(screen.getByLabelText('Attendee photo'), 'load', { nativeEvent: {} });
-    await press('Next scan');
+    await pressControl('Next scan');
     await enterToken(app, typedToken);
-    await press('Next scan');
+    await pressControl('Next scan');
     app.api.failAlways('/verify', 'dropResponse');
     await queuePendingCheck(app, pendingToken);
     await openMyChecks(app);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getTotalsLabel, press } from '../support/actions';
+import { getTotalsLabel, pressControl } from '../support/actions';
 import { launchApp, renderApp } from '../support/renderApp';
 import { createScenario } from '../support/scenario';
 import { setAppState } from '../support/system';
@@ -79,10 +79,10 @@ describe('with the socket down', () => {
 
   it('polls the totals when the Scanner regains focus', async () => {
     const app = await launchWithoutSocket();
-    await press('Settings');
+    await pressControl('Settings');
     app.api.addCheck();
 
-    await press('Back');
+    await pressControl('Back');
 
     await waitUntil(() => expect(getTotalsLabel()).toBe('1 allowed, 0 denied'));
   });

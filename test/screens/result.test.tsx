@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getTotalsLabel, press } from '../support/actions';
+import { getTotalsLabel, pressControl } from '../support/actions';
 import { SOUTH_GATE, type Pass } from '../support/builders';
 import { MINUTE_MS } from '../support/clock';
 import { PHOTO_URL } from '../support/fakeApi/checks';
@@ -79,6 +79,15 @@ describe('ALLOW', () => {
     expect(screen.queryByText('ALLOW')).toBeNull();
   });
 
+  it('stays open while its button is held', async () => {
+    await showResult();
+
+    fireEvent(screen.getByRole('button', { name: 'Next scan' }), 'longPress');
+    await advanceTime(10_000);
+
+    expect(screen.getByRole('button', { name: 'Paused' })).toBeOnTheScreen();
+  });
+
   it('has no repeat-entry notice on the first entry', async () => {
     await showResult();
 
@@ -87,7 +96,7 @@ describe('ALLOW', () => {
 
   it('says how long ago the pass was last allowed here', async () => {
     const { app, pass } = await showResult();
-    await press('Next scan');
+    await pressControl('Next scan');
     await advanceTime(12 * MINUTE_MS);
 
     await app.scan(pass.token);
@@ -199,7 +208,7 @@ describe('DENY', () => {
   it('closes on "Next scan"', async () => {
     await showResult({ status: 'revoked' });
 
-    await press('Next scan');
+    await pressControl('Next scan');
 
     expect(screen.queryByText('DENY')).toBeNull();
   });

@@ -4,7 +4,7 @@ import {
   getRowLabels,
   getTotalsLabel,
   openMyChecks,
-  press,
+  pressControl,
   queuePendingCheck,
   signInWithCode,
   startShift,
@@ -88,7 +88,7 @@ describe('when the session ends with a check pending', () => {
   async function endSessionWithPendingCheck() {
     const app = await launchApp();
     await app.scan(app.api.addPass({ attendeeName: 'Confirmed Attendee' }).token);
-    await press('Next scan');
+    await pressControl('Next scan');
     app.api.state.sessionsByToken.clear();
     await app.scan(app.api.addPass({ attendeeName: 'Pending Attendee' }).token);
     return app;
@@ -144,14 +144,14 @@ describe('when the session ends with a check pending', () => {
 });
 
 async function requestSignOut() {
-  await press('Settings');
-  await press('Sign out');
+  await pressControl('Settings');
+  await pressControl('Sign out');
   await waitUntil(() => screen.getByRole('button', { name: 'Stay signed in' }));
 }
 
 async function signOut(app: App) {
   await requestSignOut();
-  await press(/^Sign out/);
+  await pressControl(/^Sign out/);
   await findHeading('Gatepost');
   await app.waitUntilIdle();
 }
@@ -176,7 +176,7 @@ describe('sign-out', () => {
   it('removes the session, the shift and the history from the phone', async () => {
     const app = await launchApp();
     await app.scan(app.api.addPass().token);
-    await press('Next scan');
+    await pressControl('Next scan');
 
     await signOut(app);
 
@@ -228,7 +228,7 @@ describe('sign-out with a check that cannot be sent', () => {
     const app = await launchOfflineWithPendingCheck();
     await requestSignOut();
 
-    await press('Stay signed in');
+    await pressControl('Stay signed in');
     await app.setOnline(true);
 
     expect(app.api.getChecks()).toHaveLength(1);

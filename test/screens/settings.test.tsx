@@ -6,7 +6,7 @@ import de from '@/locales/de.json';
 import es from '@/locales/es.json';
 import fr from '@/locales/fr.json';
 
-import { press } from '../support/actions';
+import { pressControl } from '../support/actions';
 import { registerCleanup } from '../support/cleanup';
 import { launchApp } from '../support/renderApp';
 
@@ -18,28 +18,28 @@ jest.mock('expo-localization', () => {
 it('shows the signed-in email', async () => {
   const { guard } = await launchApp();
 
-  await press('Settings');
+  await pressControl('Settings');
 
   expect(screen.getByText(guard.user.email)).toBeOnTheScreen();
 });
 
 it('applies the chosen theme', async () => {
   await launchApp();
-  await press('Settings');
+  await pressControl('Settings');
 
-  await press('Theme, System');
-  await press('Dark', 'radio');
+  await pressControl('Theme, System');
+  await pressControl('Dark', 'radio');
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: darkColors.text });
 });
 
 it('keeps a preference after a restart', async () => {
   const app = await launchApp();
-  await press('Settings');
-  await press('Sounds', 'switch');
+  await pressControl('Settings');
+  await pressControl('Sounds', 'switch');
 
   await app.restart();
-  await press('Settings');
+  await pressControl('Settings');
 
   expect(screen.getByRole('switch', { name: 'Sounds' })).not.toBeChecked();
 });
@@ -57,18 +57,18 @@ describe('the language', () => {
   it('can be chosen on Sign-in', async () => {
     await launchApp({ stage: 'newInstall' });
 
-    await press('Language, English');
-    await press('Español', 'radio');
+    await pressControl('Language, English');
+    await pressControl('Español', 'radio');
 
     expect(screen.getByText(es.signIn.subtitle)).toBeOnTheScreen();
   });
 
   it('can be chosen in Settings', async () => {
     await launchApp();
-    await press('Settings');
+    await pressControl('Settings');
 
-    await press('Language, System');
-    await press('Deutsch', 'radio');
+    await pressControl('Language, System');
+    await pressControl('Deutsch', 'radio');
 
     expect(screen.getByRole('heading', { name: de.settings.title })).toBeOnTheScreen();
   });

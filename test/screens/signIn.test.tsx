@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, press, signInWithCode, submitCredentials } from '../support/actions';
+import { fillField, pressControl, signInWithCode, submitCredentials } from '../support/actions';
 import { MINUTE_MS } from '../support/clock';
 import { launchApp, renderApp } from '../support/renderApp';
 import { createScenario } from '../support/scenario';
@@ -15,7 +15,7 @@ describe('Sign-in', () => {
   it('asks for both fields when they are empty', async () => {
     await launchNewInstall();
 
-    await press('Sign in');
+    await pressControl('Sign in');
 
     expect(await findText('Enter your email')).toBeOnTheScreen();
     expect(screen.getByText('Enter your password')).toBeOnTheScreen();
@@ -34,7 +34,7 @@ describe('Sign-in', () => {
     await launchNewInstall();
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
 
-    await press('Show password');
+    await pressControl('Show password');
 
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
   });
@@ -192,7 +192,7 @@ describe('One-time code', () => {
     await enterCode(api.getMailedCode());
     expect(screen.getByText(/^This code has expired/)).toBeOnTheScreen();
 
-    await press('Back to sign-in');
+    await pressControl('Back to sign-in');
 
     expect(await waitUntil(getSignInButton)).toBeOnTheScreen();
   });
@@ -210,7 +210,7 @@ describe('One-time code', () => {
     await openCodeScreen();
     await advanceTime(30_000);
 
-    await press('Resend code');
+    await pressControl('Resend code');
 
     expect(await findText('We sent a new code.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Resend code in 0:30' })).toBeDisabled();
@@ -221,7 +221,7 @@ describe('One-time code', () => {
     await advanceTime(30_000);
     api.state.clockOffsetMs = -10_000;
 
-    await press('Resend code');
+    await pressControl('Resend code');
 
     expect(await findText('Resend code in 0:10')).toBeOnTheScreen();
   });
@@ -233,7 +233,7 @@ describe('One-time code', () => {
     expect(screen.getByText('No connection')).toBeOnTheScreen();
 
     await advanceTime(3000);
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await findHeading('Your events')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getRowLabels, openMyChecks, press, signInWithCode } from '../support/actions';
+import { getRowLabels, openMyChecks, pressControl, signInWithCode } from '../support/actions';
 import { HOUR_MS, MINUTE_MS, START_TIME } from '../support/clock';
 import { launchApp, type App } from '../support/renderApp';
 import { advanceTime } from '../support/waiting';
@@ -62,7 +62,7 @@ describe("when the event's midnight passes during a shift", () => {
   async function scanBeforeMidnight() {
     const app = await launchApp({ time: '2027-06-15T23:59:00+02:00' });
     await app.scan(app.api.addPass({ attendeeName: 'Li Wei' }).token);
-    await press('Next scan');
+    await pressControl('Next scan');
     return app;
   }
 
@@ -85,7 +85,7 @@ describe("when the event's midnight passes during a shift", () => {
     const app = await scanBeforeMidnight();
     await passMidnight(app);
     await app.scan(app.api.addPass().token);
-    await press('Next scan');
+    await pressControl('Next scan');
 
     await openMyChecks(app);
 

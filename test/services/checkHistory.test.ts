@@ -9,7 +9,7 @@ const SCOPE = { userId: 'guard', eventId: EVENT.id, dayEndMs: DAY_END_MS };
 
 function createHistoryWithCheck(userId = SCOPE.userId) {
   const storage = createFakeStorage();
-  const history = createCheckHistory(storage.open().keyValue);
+  const history = createCheckHistory(storage.openStorage().keyValue);
   const check = buildCheck();
   history.save(userId, check, EVENT.timezone);
   return { storage, history, check };

@@ -10,7 +10,10 @@ export const CANNOT_VERIFY = 'Cannot verify — connection lost';
 const REACTION_TIME_MS = 350;
 
 /** Waits for an enabled control and presses it. */
-export async function press(name: string | RegExp, role: 'button' | 'radio' | 'switch' = 'button') {
+export async function pressControl(
+  name: string | RegExp,
+  role: 'button' | 'radio' | 'switch' = 'button',
+) {
   const control = await waitUntil(() => screen.getByRole(role, { name, disabled: false }));
   await advanceTime(REACTION_TIME_MS);
   fireEvent.press(control);
@@ -25,7 +28,7 @@ export async function fillField(label: string, text: string) {
 export async function submitCredentials({ user, password }: Guard) {
   await fillField('Email', user.email);
   await fillField('Password', password);
-  await press('Sign in');
+  await pressControl('Sign in');
 }
 
 export async function signInWithCode(app: App, guard: Guard) {
@@ -37,25 +40,25 @@ export async function signInWithCode(app: App, guard: Guard) {
 }
 
 export async function chooseZone(app: App, zoneName: string) {
-  await press(new RegExp(`^${zoneName},`));
+  await pressControl(new RegExp(`^${zoneName},`));
   await findHeading(zoneName);
   await app.waitUntilIdle();
 }
 
 export async function startShift(app: App, zoneName: string) {
-  await press(/^Harbour Summit,/);
+  await pressControl(/^Harbour Summit,/);
   await chooseZone(app, zoneName);
 }
 
 export async function enterToken(app: App, token: string) {
-  await press('Manual entry');
+  await pressControl('Manual entry');
   await fillField('Pass token', token);
-  await press('Check pass');
+  await pressControl('Check pass');
   await app.waitUntilIdle();
 }
 
 export async function openMyChecks(app: App) {
-  await press('My checks');
+  await pressControl('My checks');
   await findHeading('My checks');
   await app.waitUntilIdle();
 }
@@ -63,7 +66,7 @@ export async function openMyChecks(app: App) {
 /** Scans a pass that gets no answer, and leaves the grey screen with its check pending. */
 export async function queuePendingCheck(app: App, token = app.api.addPass().token) {
   await app.scan(token);
-  await press('Back to scanner');
+  await pressControl('Back to scanner');
 }
 
 /** The Scanner's totals, also while a Result covers them. */

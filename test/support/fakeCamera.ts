@@ -26,13 +26,13 @@ export function createFakeCamera() {
     state.viewProps = props;
   }
 
-  function start(props: CameraViewProps) {
+  function reportStarted(props: CameraViewProps) {
     state.startCount += 1;
     props.onStarted({ hasTorch: state.hasTorch });
   }
 
   function FakeCameraView(props: CameraViewProps) {
-    const handleActive = useEffectEvent(() => start(props));
+    const handleActive = useEffectEvent(() => reportStarted(props));
     useEffect(() => {
       recordViewProps(props);
       return () => recordViewProps(null);

@@ -16,7 +16,7 @@ export function createFakeDevice() {
 
   const adapters = {
     camera: camera.adapter,
-    openStorage: jest.fn(async () => storage.open()),
+    openStorage: jest.fn(async () => storage.openStorage()),
     haptics: { playPulses: (pulseCount) => void pulseCounts.push(pulseCount) },
     sound: { playTone: jest.fn(async (tone: Tone) => void tones.push(tone)) },
     brightness: {

@@ -8,7 +8,7 @@ export function createFakeStorage() {
   let processId = 0;
 
   /** A handle from before `revokeHandles` belongs to a killed process, and writes nothing. */
-  function open(): DeviceStorage {
+  function openStorage(): DeviceStorage {
     const ownerProcessId = processId;
 
     function setItem(items: Map<string, string>, key: string, value: string) {
@@ -39,7 +39,7 @@ export function createFakeStorage() {
   return {
     secureItems,
     keyValueItems,
-    open,
+    openStorage,
     revokeHandles() {
       processId += 1;
     },

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createAppRuntime } from '@/store';
 import { preferencesChanged } from '@/store/slices/preferences';
 import { openShift } from '@/store/thunks/shift';
-import { signIn, submitCode } from '@/store/thunks/signIn';
+import { signIn, confirmCode } from '@/store/thunks/signIn';
 import type { Preferences } from '@/types/preferences';
 
 import { EVENT, NORTH_GATE } from './builders';
@@ -43,7 +43,7 @@ export async function createScenario(options: ScenarioOptions = {}) {
   if (preferences) store.dispatch(preferencesChanged(preferences));
   if (stage !== 'newInstall') {
     await store.dispatch(signIn({ email: guard.user.email, password: guard.password }));
-    await store.dispatch(submitCode(guard.user.email, api.getMailedCode()));
+    await store.dispatch(confirmCode(guard.user.email, api.getMailedCode()));
   }
   if (stage === 'onShift') {
     await store.dispatch(openShift({ id: randomUUID(), event, zone: NORTH_GATE }));

@@ -19,6 +19,9 @@ export function resetSystem() {
     return { remove: () => appStateListeners.delete(listener) };
   });
   jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  jest
+    .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+    .mockImplementation((text) => AccessibilityInfo.announceForAccessibility(text));
 }
 
 export async function setAppState(status: AppStateStatus) {

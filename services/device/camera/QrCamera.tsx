@@ -7,6 +7,7 @@ import {
   type CameraRef,
 } from 'react-native-vision-camera';
 
+import { logFailure } from '@/services/logging';
 import type { CameraViewProps } from '@/types/device';
 
 import { useQrOutput } from './useQrOutput';
@@ -28,7 +29,7 @@ function logCommandFailure(commandName: string, command: Promise<void>): () => v
   let isSuperseded = false;
   command.catch((error: unknown) => {
     if (!isSuperseded) {
-      console.warn(`Camera command ${commandName} failed`, error);
+      logFailure(`Camera command ${commandName}`)(error);
     }
   });
   return () => {

@@ -4,6 +4,8 @@ import {
   type TargetBarcodeFormat,
 } from 'react-native-vision-camera-barcode-scanner';
 
+import { logFailure } from '@/services/logging';
+
 /** A new array would reconfigure the camera on each render. */
 const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
 
@@ -12,6 +14,6 @@ export function useQrOutput(onCodesRead: (codes: string[]) => void): CameraOutpu
     barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned: (barcodes) => onCodesRead(barcodes.flatMap((code) => code.rawValue ?? [])),
     // The error concerns one frame, and decoding continues with the next.
-    onError: (error) => console.warn('ML Kit failed to decode a frame', error),
+    onError: logFailure('Decoding a frame'),
   });
 }

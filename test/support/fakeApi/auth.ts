@@ -36,7 +36,7 @@ export function logIn(state: ApiState, request: LoginRequest): LoginResponse {
   return { status: 'code_required' };
 }
 
-export function submitCode(state: ApiState, { code, deviceId }: CodeRequest): CodeResponse {
+export function confirmCode(state: ApiState, { code, deviceId }: CodeRequest): CodeResponse {
   const challenge = getLiveChallenge(state, deviceId);
   if (code !== challenge.code) {
     challenge.remainingAttempts -= 1;

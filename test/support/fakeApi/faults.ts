@@ -41,11 +41,11 @@ export function createFaultInjector() {
     wrapHandler:
       (handler: Handler): RequestHandler =>
       (request, response) =>
-        respond(request, response, handler, takeFault(request.path)),
+        sendResponse(request, response, handler, takeFault(request.path)),
   };
 }
 
-function respond(request: Request, response: Response, handler: Handler, fault?: Fault) {
+function sendResponse(request: Request, response: Response, handler: Handler, fault?: Fault) {
   if (fault === undefined) {
     response.send(runHandler(handler, request, response));
   } else if (fault === 'dropRequest') {

@@ -3,7 +3,7 @@ import { Router, type Request } from 'express';
 import type { CheckQuery, VerdictResponse } from '@/types/api';
 
 import type { Guard } from '../builders';
-import { logIn, logOut, resendCode, submitCode } from './auth';
+import { logIn, logOut, resendCode, confirmCode } from './auth';
 import { listChecks, verifyPass } from './checks';
 import type { createFaultInjector } from './faults';
 import { Refusal } from './problem';
@@ -28,7 +28,7 @@ export function createRoutes(
 
   get('/health', () => ({ status: 'ok' }));
   post('/auth/login', ({ body }) => logIn(state, body));
-  post('/auth/code', ({ body }) => submitCode(state, body));
+  post('/auth/code', ({ body }) => confirmCode(state, body));
   post('/auth/code/resend', ({ body }) => resendCode(state, body));
   post('/auth/logout', (request) => logOut(state, authenticate(request), getSessionToken(request)));
   get('/events', (request) => listEvents(state, authenticate(request)));

@@ -7,20 +7,20 @@ import { spacing } from '@/constants/layout';
 import { resultColors } from '@/constants/palette';
 import { useTranslator } from '@/context/translator';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
-import { useBottomPadding } from '@/hooks/ui/useContentStyle';
+import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { useAppSelector } from '@/store/hooks';
 
 import { ResultNotice } from './ResultNotice';
 
-interface ResultFieldProps {
+interface ResultLayoutProps {
   kind: 'allow' | 'deny' | 'unverified';
   buttons: ReactNode;
   children: ReactNode;
 }
 
 /** The full-screen colour of a Result. Its content shrinks, and its buttons never move. */
-export function ResultField({ kind, buttons, children }: ResultFieldProps): ReactElement {
+export function ResultLayout({ kind, buttons, children }: ResultLayoutProps): ReactElement {
   const { t } = useTranslator();
   const gap = useLayoutSize().isCompact ? spacing.sm : spacing.md;
   const paddingTop = useSafeAreaInsets().top + gap;
