@@ -10,10 +10,10 @@ type Environment = Record<string, string | undefined>;
 
 const requiredStringSchema = z.string('is required');
 
-const secretSchema = requiredStringSchema.min(
-  MIN_SECRET_LENGTH,
-  `must have at least ${MIN_SECRET_LENGTH} characters`,
-);
+const secretSchema = requiredStringSchema.min(MIN_SECRET_LENGTH, {
+  error: ({ input }) =>
+    `must have at least ${MIN_SECRET_LENGTH} characters, received ${String(input).length}`,
+});
 
 /** Not z.url(): a Unix socket address such as postgres://user@/db?host=/run is not a valid URL. */
 const databaseUrlSchema = requiredStringSchema.regex(

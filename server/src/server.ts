@@ -37,7 +37,7 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
 
   const httpServer = createHttpServer(createApp(dependencies));
   dependencies.realtime.attach(httpServer);
-  const port = await listen(httpServer, config);
+  const port = await startListening(httpServer, config);
   const cleanupTimer = scheduleCleanup(dependencies);
 
   async function shutDown(): Promise<void> {
@@ -47,19 +47,19 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
       httpServer.closeIdleConnections();
     }, IDLE_CONNECTION_SWEEP_MS);
     // Socket.IO also closes the HTTP server that it is attached to, and waits for it.
-    await waitAtMost(DRAIN_TIMEOUT_MS, dependencies.realtime.close());
+    await waitWithTimeout(DRAIN_TIMEOUT_MS, dependencies.realtime.close());
     clearInterval(sweepTimer);
     httpServer.closeAllConnections();
 
     const pools = [database.$client, dependencies.platformDatabase.$client];
-    await waitAtMost(POOL_END_TIMEOUT_MS, Promise.all(pools.map((pool) => pool.end())));
+    await waitWithTimeout(POOL_END_TIMEOUT_MS, Promise.all(pools.map((pool) => pool.end())));
   }
 
   let shutdown: Promise<void> | undefined;
   return { port, dependencies, stop: () => (shutdown ??= shutDown()) };
 }
 
-async function listen(httpServer: Server, { host, port }: Config): Promise<number> {
+async function startListening(httpServer: Server, { host, port }: Config): Promise<number> {
   try {
     await once(httpServer.listen(port, host), 'listening');
   } catch (cause) {
@@ -70,6 +70,6 @@ async function listen(httpServer: Server, { host, port }: Config): Promise<numbe
 }
 
 /** An offline phone never acknowledges a close, and a long statement holds its connection. */
-async function waitAtMost(milliseconds: number, task: Promise<unknown>): Promise<void> {
+async function waitWithTimeout(milliseconds: number, task: Promise<unknown>): Promise<void> {
   await pTimeout(task, { milliseconds, message: false });
 }

@@ -54,7 +54,7 @@ describe('failed sign-ins for one account', () => {
     expect(getOutcome(await postLogin(server, account))).toBe('200');
   });
 
-  it('by a stranger do not lock a trusted phone out', async () => {
+  it('on untrusted devices do not lock a trusted phone out', async () => {
     const guard = await createGuard(server);
     await failLogins(11, { email: guard.email, deviceId: guard.deviceId });
 

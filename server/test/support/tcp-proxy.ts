@@ -19,7 +19,7 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   const sockets = new Set<Socket>();
   let mode: ProxyMode = 'forward';
 
-  function relay(source: Socket, destination: Socket): void {
+  function relayData(source: Socket, destination: Socket): void {
     sockets.add(source);
     source.on('data', (chunk) => mode === 'forward' && destination.write(chunk));
     source.on('error', () => destination.destroy());
@@ -40,8 +40,8 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
       return;
     }
     const upstream = connect(Number(target.port) || DEFAULT_POSTGRES_PORT, target.hostname);
-    relay(client, upstream);
-    relay(upstream, client);
+    relayData(client, upstream);
+    relayData(upstream, client);
   });
   const url = new URL(target);
   url.host = `${LOOPBACK_HOST}:${await listenOnLoopback(server)}`;

@@ -69,7 +69,7 @@ async function checkPassword(
   return { user: { userId: user.id, credentialsVersion: user.credentialsVersion }, isTrusted };
 }
 
-/** A trusted device has a counter of its own, so a stranger's failures cannot lock it out. */
+/** A trusted device has a counter of its own, so failures on other devices cannot lock it out. */
 function selectFailureCounters(
   rateLimiters: RateLimiters,
   { email, deviceId }: LoginRequest,

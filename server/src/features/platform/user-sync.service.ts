@@ -19,7 +19,7 @@ export async function upsertUser(
   // Drizzle skips an undefined value, so an absent password leaves the stored one.
   const passwordHash = await getNewPasswordHash(user, stored?.passwordHash);
   const values = { email, displayName, active, passwordHash };
-  const endsSessions = !active || passwordHash !== undefined || email !== stored?.email;
+  const shouldEndSessions = !active || passwordHash !== undefined || email !== stored?.email;
 
   try {
     await runInTransaction(platformDatabase, async (transaction) => {
@@ -27,13 +27,13 @@ export async function upsertUser(
         .insert(users)
         .values({ id: userId, ...values })
         .onConflictDoUpdate({ target: users.id, set: values });
-      if (endsSessions) await revokeSignIns(transaction, userId);
+      if (shouldEndSessions) await revokeSignIns(transaction, userId);
     });
   } catch (error) {
     if (!isUniqueViolation(error)) throw error;
     throw new ApiError('EMAIL_CONFLICT', 'Another user has this email');
   }
-  if (endsSessions) realtime.disconnectUser(userId);
+  if (shouldEndSessions) realtime.disconnectUser(userId);
 }
 
 export async function revokeDevices(
