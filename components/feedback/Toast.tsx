@@ -4,11 +4,15 @@ import { Portal } from 'react-native-paper';
 
 import { radius, spacing } from '@/constants/layout';
 import { FontScaleLimit } from '@/context/fontScale';
+import { useColorTheme } from '@/context/theme';
 import { useBottomPadding } from '@/hooks/ui/useBottomPadding';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 import { Banner } from './Banner';
 
 const TOAST_DURATION_MS = 5000;
+/** Keeps the buttons at the bottom of a screen in view, where the window has room for it. */
+const BUTTON_CLEARANCE = 94;
 
 interface ToastProps {
   message: string;
@@ -17,7 +21,9 @@ interface ToastProps {
 
 /** An error over the bottom of any screen. Touches pass through it. */
 export function Toast({ message, onTimeout }: ToastProps): ReactElement {
-  const bottom = useBottomPadding();
+  const { colors } = useColorTheme();
+  const { isCompact } = useLayoutSize();
+  const bottom = useBottomPadding() + (isCompact ? 0 : BUTTON_CLEARANCE);
 
   useEffect(() => {
     const timer = setTimeout(onTimeout, TOAST_DURATION_MS);
@@ -26,7 +32,7 @@ export function Toast({ message, onTimeout }: ToastProps): ReactElement {
 
   return (
     <Portal>
-      <View style={[styles.toast, { bottom }]}>
+      <View style={[styles.toast, { bottom, backgroundColor: colors.denySurface }]}>
         <FontScaleLimit maxScale={1.2}>
           <Banner kind="error" message={message} />
         </FontScaleLimit>
@@ -38,6 +44,8 @@ export function Toast({ message, onTimeout }: ToastProps): ReactElement {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
+    justifyContent: 'center',
+    minHeight: 64,
     left: spacing.lg,
     right: spacing.lg,
     borderRadius: radius.card,
