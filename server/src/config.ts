@@ -10,9 +10,9 @@ type Environment = Record<string, string | undefined>;
 
 const requiredStringSchema = z.string('is required');
 
-const secretSchema = requiredStringSchema.min(MIN_SECRET_LENGTH, {
-  error: ({ input }) =>
-    `must have at least ${MIN_SECRET_LENGTH} characters, received ${String(input).length}`,
+const secretSchema = requiredStringSchema.superRefine(({ length }, context) => {
+  if (length >= MIN_SECRET_LENGTH) return;
+  context.addIssue(`must have at least ${MIN_SECRET_LENGTH} characters, received ${length}`);
 });
 
 /** Not z.url(): a Unix socket address such as postgres://user@/db?host=/run is not a valid URL. */
